@@ -1,0 +1,13 @@
+import * as z from 'zod/mini';
+
+/** Counts Unicode code points, the unit that forms, functions and security rules all use. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}
+
+/** A string of 1 to `maxLength` code points. `message` is the error for any other length. */
+export function createTextSchema(maxLength: number, message?: string): z.ZodMiniString<string> {
+  return z
+    .string()
+    .check(z.refine((text) => text !== '' && countCharacters(text) <= maxLength, message));
+}
