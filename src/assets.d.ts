@@ -1,0 +1,7 @@
+declare module '*.css';
+
+declare module '*.wav' {
+  /** A Metro asset id. */
+  const assetId: number;
+  export default assetId;
+}

@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { tv } from 'tailwind-variants/lite';
+
+import { COLORS, type Tone } from '../constants/tokens';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+
+const LABEL_TONES = {
+  filled: 'night',
+  tinted: 'accent',
+  outlined: 'ink',
+  danger: 'danger',
+  link: 'muted',
+} satisfies Record<string, Tone>;
+
+/** Use `filled` once per screen, for its main action. */
+export type ButtonVariant = keyof typeof LABEL_TONES;
+
+const getButtonClasses = tv({
+  base: 'flex-row items-center justify-center gap-2 border',
+  variants: {
+    variant: {
+      filled: 'border-gold bg-gold',
+      tinted: 'border-accent/40 bg-accent/10',
+      outlined: 'border-outline',
+      danger: 'border-danger/50',
+      link: 'border-transparent',
+    },
+    shape: {
+      regular: 'min-h-[54px] rounded-card px-4 py-2',
+      compact: 'min-h-touch rounded-card px-4 py-1',
+      round: 'h-touch w-touch rounded-full',
+    },
+  },
+});
+
+interface BaseProps extends Omit<TouchableProps, 'children'> {
+  label: string;
+  variant?: ButtonVariant;
+}
+
+interface ButtonProps extends BaseProps {
+  icon?: IconName;
+  isCompact?: boolean;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
+}
+
+export function Button({
+  label,
+  variant = 'outlined',
+  icon,
+  isCompact = variant === 'link',
+  isBusy = false,
+  className,
+  onPress,
+  ...touchableProps
+}: ButtonProps): ReactElement {
+  const tone = LABEL_TONES[variant];
+  return (
+    <Touchable
+      aria-busy={isBusy}
+      onPress={isBusy ? undefined : onPress}
+      className={getButtonClasses({ variant, shape: isCompact ? 'compact' : 'regular', className })}
+      {...touchableProps}
+    >
+      {isBusy && <ActivityIndicator color={COLORS[tone]} aria-hidden />}
+      {!isBusy && icon && <Icon name={icon} tone={tone} />}
+      <AppText
+        variant={isCompact ? 'label' : 'value'}
+        weight={variant === 'link' ? 'semibold' : 'bold'}
+        tone={tone}
+        className="shrink text-center"
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** A round button whose `label` is for screen readers only. */
+export function IconButton({
+  label,
+  icon,
+  variant = 'outlined',
+  className,
+  ...touchableProps
+}: BaseProps & { icon: IconName }): ReactElement {
+  return (
+    <Touchable
+      aria-label={label}
+      className={getButtonClasses({ variant, shape: 'round', className })}
+      {...touchableProps}
+    >
+      <Icon name={icon} size={22} tone={LABEL_TONES[variant]} />
+    </Touchable>
+  );
+}
