@@ -1,0 +1,24 @@
+import * as z from 'zod/mini';
+
+import { MAX_NAME_LENGTH } from '../family/baby';
+import { normalizeName } from '../family/nameField';
+
+const FALLBACK_DISPLAY_NAME = 'Caregiver';
+
+export const userSchema = z.object({
+  id: z.string(),
+  email: z.nullable(z.string()),
+  displayName: z.string(),
+  signInMethod: z.enum(['password', 'google', 'apple']),
+});
+export type User = z.infer<typeof userSchema>;
+export type SignInMethod = User['signInMethod'];
+
+/**
+ * Derives a valid display name from `providedName`, which a sign-in provider may omit or make too
+ * long. It never uses the email address, because the whole family sees the result.
+ */
+export function deriveDisplayName(providedName: string | null): string {
+  const characters = Array.from(normalizeName(providedName ?? ''));
+  return characters.slice(0, MAX_NAME_LENGTH).join('').trimEnd() || FALLBACK_DISPLAY_NAME;
+}

@@ -1,0 +1,22 @@
+import type { SignInMethod } from '../domain/account/user';
+
+export type SocialMethod = Exclude<SignInMethod, 'password'>;
+
+export interface SocialToken {
+  method: SocialMethod;
+  idToken: string;
+  /** The nonce whose SHA-256 hash is inside `idToken`. */
+  rawNonce?: string;
+  /** Apple leaves the name out of `idToken` and reports it on the first sign-in only. */
+  displayName?: string;
+}
+
+/** Obtains an identity token from Google or Apple. An entry hands in only those that can work. */
+export interface SocialTokenProvider {
+  method: SocialMethod;
+  /**
+   * Shows the provider's prompt. Resolves to null when there is no token to exchange: the user
+   * cancelled, or a browser popup completed the sign-in itself.
+   */
+  requestToken(): Promise<SocialToken | null>;
+}
