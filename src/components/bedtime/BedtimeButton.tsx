@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { useAccount } from '../../context/account';
+import { useActiveBaby } from '../../context/activeBaby';
+import { useIsBedtimeRunning } from '../../context/monitor';
+import { AppText } from '../../ui/AppText';
+import { Icon } from '../../ui/Icon';
+import { reportFailure } from '../../ui/toast';
+import { Touchable } from '../../ui/Touchable';
+import { useStartStopwatch } from '../stopwatch/useStartStopwatch';
+
+export function BedtimeButton(): ReactElement | null {
+  const { bedtime } = useAccount();
+  const { baby, services } = useActiveBaby();
+  const navigation = useNavigation();
+  const startStopwatch = useStartStopwatch();
+  if (useIsBedtimeRunning()) return null;
+
+  async function beginBedtime(): Promise<void> {
+    const isTiming = await startStopwatch('sleep');
+    const stopwatch = services.stopwatch.store.getState();
+    if (!isTiming || !stopwatch) return;
+    navigation.navigate('Tabs', { screen: 'Monitor' });
+    await bedtime.beginBedtime(baby.id, stopwatch.eventId);
+  }
+
+  return (
+    <Touchable
+      accessibilityHint="Starts the sleep stopwatch, the bedtime sound and the cry monitor"
+      className="h-touch flex-row items-center gap-1.5 rounded-full border border-sleep/40 bg-sleep/10 px-3.5"
+      onPress={() =>
+        reportFailure(beginBedtime(), 'Bedtime did not fully start. Check the monitor.')
+      }
+    >
+      <Icon name="moon-outline" size={18} tone="sleep" />
+      <AppText variant="small" weight="bold" tone="sleep">
+        Bedtime
+      </AppText>
+    </Touchable>
+  );
+}

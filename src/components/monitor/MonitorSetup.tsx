@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { useActiveBaby } from '../../context/activeBaby';
+import { useMonitorSnapshot } from '../../context/monitor';
+import { Button, IconButton } from '../../ui/Button';
+import { RowGroup } from '../../ui/Card';
+import { FieldRow } from '../../ui/FieldRow';
+import { BedtimeCard } from '../bedtime/BedtimeCard';
+import { BedtimeSettingsCard } from '../bedtime/BedtimeSettingsCard';
+import { Screen } from '../common/Screen';
+import { Footnote, SupervisionFootnote } from './Footnote';
+import { MicrophoneNotice } from './MicrophoneNotice';
+import { MonitorSettingsCard } from './MonitorSettingsCard';
+import { STATUS_APPEARANCES } from './statusAppearance';
+import { StatusEmblem } from './StatusEmblem';
+import { useIsShortWindow } from './useIsShortWindow';
+import { useStartMonitor } from './useStartMonitor';
+
+export function MonitorSetup(): ReactElement {
+  const navigation = useNavigation();
+  const { baby } = useActiveBaby();
+  const isMicrophoneDenied = useMonitorSnapshot((snapshot) => snapshot.isMicrophoneDenied);
+  const isShortWindow = useIsShortWindow();
+  const startMonitor = useStartMonitor();
+
+  return (
+    <Screen
+      // Remounting scrolls to the top, where the explanation is.
+      key={String(isMicrophoneDenied)}
+      title="Cry monitor"
+      subtitle={`Plays a lullaby when ${baby.name} cries`}
+      actions={
+        <IconButton
+          icon="time-outline"
+          label="Past sessions"
+          onPress={() => navigation.navigate('MonitorHistory')}
+        />
+      }
+      footer={
+        <Button variant="filled" icon="play-outline" label="Start monitor" onPress={startMonitor} />
+      }
+    >
+      {isMicrophoneDenied && <MicrophoneNotice />}
+      {!isMicrophoneDenied && !isShortWindow && (
+        <StatusEmblem {...STATUS_APPEARANCES.listening} size={136} />
+      )}
+      <BedtimeCard />
+      <MonitorSettingsCard />
+      <Footnote icon="shield-checkmark-outline" tone="diaper">
+        Checked on this phone. No sound is saved or sent.
+      </Footnote>
+      <SupervisionFootnote />
+      <RowGroup>
+        <FieldRow
+          icon="pulse-outline"
+          label="Test the room"
+          hint="Check placement and volume"
+          onPress={() => navigation.navigate('RoomTest')}
+        />
+      </RowGroup>
+      <BedtimeSettingsCard />
+    </Screen>
+  );
+}

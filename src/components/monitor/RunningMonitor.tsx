@@ -1,0 +1,61 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useDateFormatter } from '../../context/dateFormat';
+import { useMonitorSnapshot, useMonitorStatus } from '../../context/monitor';
+import { useNow } from '../../context/time';
+import type { MonitorSession } from '../../domain/monitor/monitorSession';
+import { formatDuration } from '../../domain/time/duration';
+import { MINUTE_MS } from '../../domain/time/units';
+import { Screen } from '../common/Screen';
+import { DimOverlay } from './DimOverlay';
+import { Footnote, SupervisionFootnote } from './Footnote';
+import { SessionControls } from './SessionControls';
+import { SessionEventList } from './SessionEventList';
+import { StatusPanel } from './StatusPanel';
+import { useIdleDimming } from './useIdleDimming';
+
+interface RunningMonitorProps {
+  session: Pick<MonitorSession, 'startedAt' | 'cries' | 'gaps'>;
+}
+
+export function RunningMonitor({ session }: RunningMonitorProps): ReactElement {
+  const status = useMonitorStatus();
+  const areNotificationsDenied = useMonitorSnapshot((snapshot) => snapshot.areNotificationsDenied);
+  const isWakeLockRefused = useMonitorSnapshot((snapshot) => snapshot.isWakeLockRefused);
+  const isFocused = useIsFocused();
+  const { isDimmed, reportTouch } = useIdleDimming(isFocused && status.kind !== 'paused');
+  const elapsedMs = useNow() - session.startedAt;
+  const startText = `Since ${useDateFormatter().formatTime(session.startedAt)}`;
+
+  return (
+    <View className="flex-1" onTouchStart={isDimmed ? undefined : reportTouch}>
+      <Screen
+        isDimmed
+        title="Cry monitor"
+        subtitle={elapsedMs < MINUTE_MS ? startText : `${startText} · ${formatDuration(elapsedMs)}`}
+        footer={<SessionControls />}
+      >
+        <StatusPanel status={status} isVisible={isFocused} />
+        {isWakeLockRefused ? (
+          <Footnote icon="warning-outline" tone="accent">
+            Leave the screen on. This device would not keep it awake, so turn off its auto-lock.
+          </Footnote>
+        ) : (
+          <Footnote icon="phone-portrait-outline">
+            Leave the screen on and the phone charging.
+          </Footnote>
+        )}
+        {areNotificationsDenied && (
+          <Footnote icon="notifications-off-outline">
+            Notifications are off: status shows in the app only.
+          </Footnote>
+        )}
+        <SessionEventList title="This session" session={session} />
+        <SupervisionFootnote />
+      </Screen>
+      {isDimmed && <DimOverlay onPress={reportTouch} />}
+    </View>
+  );
+}

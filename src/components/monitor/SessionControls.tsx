@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useAccount } from '../../context/account';
+import { useActiveBaby } from '../../context/activeBaby';
+import { useIsBedtimeRunning } from '../../context/monitor';
+import { Button } from '../../ui/Button';
+import { requestConfirmation } from '../../ui/dialog';
+import { useEndBedtime } from '../bedtime/useEndBedtime';
+
+/** Both buttons ask first, because the phone lies unlocked beside the cot all night. */
+export function SessionControls(): ReactElement {
+  const { monitor } = useAccount();
+  const { baby } = useActiveBaby();
+  const isBedtimeRunning = useIsBedtimeRunning();
+  const endBedtime = useEndBedtime();
+
+  async function confirmStop(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Stop the monitor?',
+      message: `No lullaby will start if ${baby.name} cries.${isBedtimeRunning ? ' The sleep stopwatch keeps running.' : ''}`,
+      confirmLabel: 'Stop monitor',
+      cancelLabel: 'Keep monitoring',
+      isDestructive: true,
+    });
+    if (isConfirmed) monitor.stopSession();
+  }
+
+  async function confirmAwake(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: `Is ${baby.name} awake?`,
+      message: 'This ends bedtime and saves the sleep.',
+      confirmLabel: 'Save the sleep',
+      cancelLabel: 'Still asleep',
+    });
+    if (isConfirmed) endBedtime();
+  }
+
+  return (
+    <View className="flex-row gap-3">
+      <Button
+        icon="stop-outline"
+        label="Stop"
+        className="flex-1"
+        onPress={() => void confirmStop()}
+      />
+      {isBedtimeRunning && (
+        <Button
+          variant="tinted"
+          icon="sunny-outline"
+          label="Awake"
+          className="flex-1"
+          onPress={() => void confirmAwake()}
+        />
+      )}
+    </View>
+  );
+}

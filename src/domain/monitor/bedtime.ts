@@ -1,0 +1,29 @@
+import * as z from 'zod/mini';
+
+import type { Stopwatch } from '../stopwatch/stopwatch';
+
+/** None is continuous, because the monitor listens only once the sound has ended. */
+export const BEDTIME_PLAY_MINUTES = [5, 15, 30, 60] as const;
+
+export const bedtimeStateSchema = z.object({
+  playMin: z.literal(BEDTIME_PLAY_MINUTES),
+  /** By baby id, the event id of the sleep stopwatch that the last bedtime started. */
+  sleepEventIds: z.record(z.string(), z.string()),
+});
+
+export type BedtimeState = z.infer<typeof bedtimeStateSchema>;
+
+export const DEFAULT_BEDTIME_STATE: BedtimeState = { playMin: 15, sleepEventIds: {} };
+
+/** A bedtime lasts as long as its sleep is being timed, whichever screen ends that stopwatch. */
+export function isBedtimeRunning(
+  state: BedtimeState,
+  babyId: string,
+  stopwatch: Stopwatch | null,
+): boolean {
+  return (
+    stopwatch !== null &&
+    stopwatch.state !== 'stopped' &&
+    stopwatch.eventId === state.sleepEventIds[babyId]
+  );
+}
