@@ -1,0 +1,33 @@
+import { SECOND_MS } from '../../../src/domain/time/units';
+import {
+  createMonitorDevice,
+  openMonitorFixture,
+  QUIET_ROOM,
+} from '../../../test/support/monitorFixture';
+import { createInjectableMicrophone } from '../injectableMicrophone';
+
+async function openInjectableFixture() {
+  const device = createMonitorDevice();
+  const { microphone, injectCry } = createInjectableMicrophone(device.microphone);
+  const fixture = await openMonitorFixture(device, {
+    ...device,
+    microphone,
+    emitBuffer: device.microphone.emitBuffer,
+  });
+  return { ...fixture, injectCry };
+}
+
+it('starts the lullaby of a monitor that listens to a quiet room', async () => {
+  const fixture = await openInjectableFixture();
+  await fixture.startListening();
+  fixture.injectCry();
+  await fixture.feedAudio(QUIET_ROOM, 5 * SECOND_MS);
+  expect(fixture.getStatus()?.kind).toBe('playing');
+});
+
+it('does not keep a cry for a later session', async () => {
+  const fixture = await openInjectableFixture();
+  fixture.injectCry();
+  await fixture.startListening();
+  expect(fixture.getSession()?.triggers).toBe(0);
+});

@@ -1,0 +1,100 @@
+import { createStore } from 'zustand/vanilla';
+
+import { CRY, openMonitorFixture, QUIET_ROOM } from '../../../../test/support/monitorFixture';
+import { isBedtimeRunning } from '../../../domain/monitor/bedtime';
+import { createStopwatch, stopStopwatch } from '../../../domain/stopwatch/stopwatch';
+import { MINUTE_MS, SECOND_MS } from '../../../domain/time/units';
+import type { BabiesState, OpenBaby } from '../../babies/openBaby';
+import { openBedtimeService } from '../bedtimeService';
+
+const buildSleepStopwatch = (eventId: string) =>
+  createStopwatch({ eventId, kind: 'sleep', startAt: 0, side: null });
+
+function buildSleepingBaby(id: string) {
+  const store = createStore(() => buildSleepStopwatch(`${id}-sleep`));
+  return { baby: { id }, services: { stopwatch: { store } } } as unknown as OpenBaby;
+}
+
+async function openBedtimeFixture() {
+  const babies = {
+    store: createStore<BabiesState>(() => ({
+      isKnown: true,
+      babies: ['mina', 'jun'].map(buildSleepingBaby),
+      activeBabyId: 'mina',
+    })),
+  };
+  const dependencies = { ...(await openMonitorFixture()), babies };
+  return { ...dependencies, bedtime: await openBedtimeService(dependencies) };
+}
+
+let fixture: Awaited<ReturnType<typeof openBedtimeFixture>>;
+beforeEach(async () => {
+  fixture = await openBedtimeFixture();
+  await fixture.bedtime.setPlayMinutes(5);
+});
+
+it("plays the baby's bedtime sound for the set time, with the microphone closed", async () => {
+  await fixture.soundLibrary.setBedtimeSound('mina', 'rain');
+  await fixture.bedtime.beginBedtime('mina', 'mina-sleep');
+  expect(fixture.getStatus()).toEqual({
+    kind: 'sound',
+    title: 'Rain',
+    endsAt: fixture.clock.getTime() + 5 * MINUTE_MS,
+  });
+  expect([fixture.audioOutput.isPlaying, fixture.microphone.openCount]).toEqual([true, 0]);
+});
+
+it('listens when the sound ends', async () => {
+  await fixture.bedtime.beginBedtime('mina', 'mina-sleep');
+  await fixture.clock.advance(5 * MINUTE_MS);
+  await fixture.feedAudio(QUIET_ROOM, SECOND_MS);
+  expect([fixture.audioOutput.isPlaying, fixture.getStatus()?.kind]).toEqual([false, 'listening']);
+});
+
+it('recognises a baby who is already crying when listening first begins', async () => {
+  await fixture.bedtime.beginBedtime('mina', 'mina-sleep');
+  await fixture.clock.advance(5 * MINUTE_MS);
+  await fixture.feedAudio(CRY, 5 * SECOND_MS);
+  expect(fixture.getSession()?.triggers).toBe(1);
+});
+
+it('plays the sound without microphone permission', async () => {
+  fixture.microphonePermission.status = 'denied';
+  await fixture.bedtime.beginBedtime('mina', 'mina-sleep');
+  expect([fixture.audioOutput.isPlaying, fixture.getStatus()]).toEqual([true, null]);
+});
+
+it('stops the sound and the monitor when it ends', async () => {
+  await fixture.bedtime.beginBedtime('mina', 'mina-sleep');
+  fixture.bedtime.endBedtime('mina');
+  await fixture.clock.advance(SECOND_MS);
+  expect([fixture.audioOutput.isPlaying, fixture.getStatus()]).toEqual([false, null]);
+});
+
+it('keeps monitoring for a twin who is still asleep', async () => {
+  await fixture.bedtime.beginBedtime('mina', 'mina-sleep');
+  await Promise.all([
+    fixture.bedtime.beginBedtime('jun', 'jun-sleep'),
+    fixture.clock.advance(SECOND_MS),
+  ]);
+  fixture.bedtime.endBedtime('mina');
+  expect(fixture.getStatus()?.kind).toBe('sound');
+});
+
+it('runs, also after a relaunch, only while its own sleep is being timed', async () => {
+  await fixture.bedtime.beginBedtime('mina', 'mina-sleep');
+  const state = (await openBedtimeService(fixture)).store.getState();
+  const ownStopwatch = buildSleepStopwatch('mina-sleep');
+  const stopwatches = [
+    ownStopwatch,
+    stopStopwatch(ownStopwatch, 1),
+    buildSleepStopwatch('later-nap'),
+    null,
+  ];
+  expect(stopwatches.map((stopwatch) => isBedtimeRunning(state, 'mina', stopwatch))).toEqual([
+    true,
+    false,
+    false,
+    false,
+  ]);
+});
