@@ -1,0 +1,80 @@
+import * as z from 'zod/mini';
+
+import {
+  advanceStopwatch,
+  getStoredSpan,
+  type Stopwatch,
+  stopwatchSchema,
+} from '../../domain/stopwatch/stopwatch';
+import { SECOND_MS } from '../../domain/time/units';
+import type { Unsubscribe } from '../../ports/subscription';
+import { runInBackground } from '../background';
+import type { BabyScope } from '../scope';
+import { openPersistedStore, type PersistedStore } from '../storage/persistedStore';
+
+const CLOCK_CHECK_INTERVAL_MS = 2 * SECOND_MS;
+
+export interface StopwatchStore extends PersistedStore<Stopwatch | null> {
+  /** Applies `transition` at the current time. Has no effect without a stopwatch. */
+  applyTransition(transition: (stopwatch: Stopwatch, now: number) => Stopwatch): Promise<void>;
+  /** Keeps the elapsed time when the clock is set back. */
+  watchClock(): Unsubscribe;
+}
+
+export async function openStopwatchStore({
+  storage,
+  clock,
+  lifecycle,
+}: Pick<BabyScope, 'storage' | 'clock' | 'lifecycle'>): Promise<StopwatchStore> {
+  const store = await openPersistedStore(storage, {
+    key: 'stopwatch',
+    schema: z.nullable(stopwatchSchema),
+    defaultState: null,
+  });
+  /** The latest clock reading since the stopwatch was last stored; in memory to spare the disk. */
+  let lastSeenAt: number | null = null;
+  let cancelTimer: Unsubscribe | undefined;
+
+  function applyTransition(
+    transition: (stopwatch: Stopwatch, now: number) => Stopwatch,
+  ): Promise<void> {
+    return store.update((stopwatch) => {
+      if (!stopwatch) return null;
+      const lastSeen = lastSeenAt === null ? stopwatch : advanceStopwatch(stopwatch, lastSeenAt);
+      return transition(lastSeen, clock.getTime());
+    });
+  }
+
+  function storeClockReading(): void {
+    runInBackground('store the stopwatch', applyTransition(advanceStopwatch));
+  }
+
+  function checkClock(): void {
+    cancelTimer?.();
+    const stopwatch = store.getState();
+    if (!stopwatch) return;
+    const now = clock.getTime();
+    if (now < (lastSeenAt ?? getStoredSpan(stopwatch).endAt)) storeClockReading();
+    else if (stopwatch.state === 'running') lastSeenAt = now;
+    cancelTimer = clock.setTimer(checkClock, CLOCK_CHECK_INTERVAL_MS);
+  }
+
+  function restartClockChecks(): void {
+    lastSeenAt = null;
+    checkClock();
+  }
+
+  function watchClock(): Unsubscribe {
+    const unsubscribeFromStore = store.subscribe(restartClockChecks);
+    // The system may kill the app in the background, where the clock is usually changed.
+    const unsubscribeFromLifecycle = lifecycle.subscribe(storeClockReading);
+    checkClock();
+    return () => {
+      unsubscribeFromStore();
+      unsubscribeFromLifecycle();
+      cancelTimer?.();
+    };
+  }
+
+  return { ...store, applyTransition, watchClock };
+}
