@@ -14,6 +14,12 @@ export const userSchema = z.object({
 export type User = z.infer<typeof userSchema>;
 export type SignInMethod = User['signInMethod'];
 
+export const SIGN_IN_METHOD_NAMES: Record<SignInMethod, string> = {
+  password: 'Email and password',
+  google: 'Google',
+  apple: 'Apple',
+};
+
 /**
  * Derives a valid display name from `providedName`, which a sign-in provider may omit or make too
  * long. It never uses the email address, because the whole family sees the result.

@@ -36,6 +36,8 @@ export interface BabiesService extends Service {
   removeMember(babyId: string, userId: string): Promise<void>;
   leaveBaby(babyId: string): Promise<void>;
   dismissRemoval(babyId: string): Promise<void>;
+  /** Contacts the server now instead of after the client's backoff delay. */
+  reconnect(): void;
 }
 
 export async function openBabiesService(
@@ -150,6 +152,7 @@ export async function openBabiesService(
     },
     leaveBaby,
     dismissRemoval,
+    reconnect: () => runInBackground('reset the connection', backend.events.resetConnection()),
     start() {
       registry.start();
       stopWatching = watchFamilies(dependencies, {

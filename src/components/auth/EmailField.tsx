@@ -1,0 +1,20 @@
+import type { ComponentProps, ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+
+import { FormTextField } from '../common/FormTextField';
+
+export function EmailField<Values extends FieldValues, Output>(
+  props: Omit<ComponentProps<typeof FormTextField<Values, Output>>, 'label'>,
+): ReactElement {
+  return (
+    <FormTextField
+      label="Email"
+      inputMode="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      autoComplete="email"
+      textContentType="username"
+      {...props}
+    />
+  );
+}

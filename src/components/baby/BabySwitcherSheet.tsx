@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useAccount } from '../../context/account';
+import { useBabies } from '../../context/babies';
+import { useToday } from '../../context/time';
+import { formatAge } from '../../domain/family/age';
+import type { Baby } from '../../domain/family/baby';
+import { announceMessage } from '../../ui/announce';
+import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
+import { Icon } from '../../ui/Icon';
+import { Sheet } from '../../ui/Sheet';
+import { Touchable } from '../../ui/Touchable';
+import { Avatar } from '../family/Avatar';
+
+interface BabyOptionProps {
+  baby: Baby;
+  index: number;
+  isActive: boolean;
+  onPress: () => void;
+}
+
+function BabyOption({ baby, index, isActive, onPress }: BabyOptionProps): ReactElement {
+  const today = useToday();
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isActive}
+      onPress={onPress}
+      className={`flex-row items-center gap-3 rounded-card border bg-card p-3 ${isActive ? 'border-accent' : 'border-line'}`}
+    >
+      <Avatar name={baby.name} index={index} />
+      <View className="flex-1">
+        <AppText variant="label">{baby.name}</AppText>
+        <AppText variant="hint">{formatAge(baby.birthDate, today)}</AppText>
+      </View>
+      {isActive && <Icon name="checkmark-circle" size={24} tone="accent" />}
+    </Touchable>
+  );
+}
+
+interface BabySwitcherSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function BabySwitcherSheet({ isOpen, onClose }: BabySwitcherSheetProps): ReactElement {
+  const navigation = useNavigation();
+  const account = useAccount();
+  const { babies, activeBabyId } = useBabies();
+
+  function selectBaby(baby: Baby): void {
+    onClose();
+    account.babies.selectBaby(baby.id);
+    announceMessage(`Now showing ${baby.name}`);
+  }
+
+  function openAddBaby(): void {
+    onClose();
+    navigation.navigate('AddBaby');
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      title="Your babies"
+      onClose={onClose}
+      footer={
+        <Button variant="tinted" icon="add" label="Add or join a baby" onPress={openAddBaby} />
+      }
+    >
+      <View role="radiogroup" aria-label="Baby" className="gap-2">
+        {babies.map(({ baby }, index) => (
+          <BabyOption
+            key={baby.id}
+            baby={baby}
+            index={index}
+            isActive={baby.id === activeBabyId}
+            onPress={() => selectBaby(baby)}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}
