@@ -1,0 +1,34 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { type Control, useForm, type UseFormReturn } from 'react-hook-form';
+import * as z from 'zod/mini';
+
+import { recordingNameSchema } from '../../domain/sounds/recordingRules';
+import { FormTextField } from '../common/FormTextField';
+
+const formSchema = z.object({ name: recordingNameSchema });
+
+type RecordingNameValues = z.infer<typeof formSchema>;
+
+export function useRecordingNameForm(initialName: string): UseFormReturn<RecordingNameValues> {
+  return useForm({ resolver: zodResolver(formSchema), defaultValues: { name: initialName } });
+}
+
+interface RecordingNameFieldProps {
+  control: Control<RecordingNameValues>;
+  onSubmit: () => void;
+}
+
+export function RecordingNameField({ control, onSubmit }: RecordingNameFieldProps): ReactElement {
+  return (
+    <FormTextField
+      control={control}
+      name="name"
+      label="Name"
+      placeholder="For example, Dad humming"
+      autoComplete="off"
+      returnKeyType="done"
+      onSubmitEditing={onSubmit}
+    />
+  );
+}
