@@ -1,0 +1,103 @@
+import { createStore } from 'zustand/vanilla';
+
+import { SECOND_MS } from '../../domain/time/units';
+import type { Unsubscribe } from '../../ports/subscription';
+import { runInBackground } from '../background';
+import type { ReadonlyStore } from '../store';
+import type { SyncStatus } from './eventLog';
+import { combineCleanups } from './subscriptions';
+import type { SyncContext } from './syncContext';
+
+/** Each reset causes a short interruption, which is not worth showing. */
+const OFFLINE_DELAY_MS = 6 * SECOND_MS;
+const RESET_INTERVAL_MS = 9 * SECOND_MS;
+/** Keeps the logs of several babies from resetting their shared connection in turn. */
+const MIN_RESET_GAP_MS = RESET_INTERVAL_MS - SECOND_MS;
+
+/** Tracks whether the server is reachable, and keeps the client's reconnect backoff short. */
+export interface ConnectionMonitor {
+  state: ReadonlyStore<SyncStatus['connection']>;
+  /** Increases whenever a failed request is worth repeating at once. */
+  reconnectCount: ReadonlyStore<number>;
+  reportConfirmed(): void;
+  reportInterrupted(): void;
+  /** Resets the connection while `write` is pending, at doubling intervals to spare a slow link. */
+  watchWrite<Result>(write: Promise<Result>): Promise<Result>;
+  start(): Unsubscribe;
+}
+
+export function createConnectionMonitor(context: SyncContext): ConnectionMonitor {
+  const { clock, connectivity, lifecycle, server, isDisposed } = context;
+  const state = createStore<SyncStatus['connection']>(() => 'connecting');
+  const reconnectCount = createStore(() => 0);
+  let hasNetwork: boolean | null = null;
+  let cancelOutageTimers: Unsubscribe | null = null;
+
+  function resetConnection(minGapMs: number): void {
+    runInBackground('reset the connection', server.resetConnection(minGapMs));
+  }
+
+  function scheduleResets(growthFactor: number): Unsubscribe {
+    let delayMs = RESET_INTERVAL_MS;
+    let cancelTimer = clock.setTimer(handleTimer, delayMs);
+    function handleTimer(): void {
+      if (isDisposed()) return;
+      delayMs *= growthFactor;
+      cancelTimer = clock.setTimer(handleTimer, delayMs);
+      if (hasNetwork !== false) resetConnection(MIN_RESET_GAP_MS);
+    }
+    return () => cancelTimer();
+  }
+
+  function stopOutageTimers(): void {
+    cancelOutageTimers?.();
+    cancelOutageTimers = null;
+  }
+
+  function reportInterrupted(): void {
+    if (cancelOutageTimers) return;
+    cancelOutageTimers = combineCleanups([
+      clock.setTimer(() => state.setState('offline'), OFFLINE_DELAY_MS),
+      scheduleResets(1),
+    ]);
+    if (state.getState() === 'online') state.setState('connecting');
+  }
+
+  function reconnect(): void {
+    stopOutageTimers();
+    reportInterrupted();
+    resetConnection(0);
+    reconnectCount.setState((count) => count + 1);
+  }
+
+  // The hint can be wrong, so a loss also causes a reset: a link that works then confirms itself.
+  function handleConnectivity(isConnected: boolean): void {
+    const isFirstReport = hasNetwork === null;
+    hasNetwork = isConnected;
+    if (!isConnected) state.setState('offline');
+    if (!isFirstReport || !isConnected) reconnect();
+  }
+
+  return {
+    state,
+    reconnectCount,
+    reportInterrupted,
+    reportConfirmed() {
+      stopOutageTimers();
+      if (state.getState() === 'online') return;
+      state.setState('online');
+      reconnectCount.setState((count) => count + 1);
+    },
+    watchWrite: (write) => write.finally(scheduleResets(2)),
+    start() {
+      reportInterrupted();
+      return combineCleanups([
+        connectivity.subscribe(handleConnectivity),
+        lifecycle.subscribe((isForeground) => {
+          if (isForeground) reconnect();
+        }),
+        stopOutageTimers,
+      ]);
+    },
+  };
+}

@@ -1,0 +1,148 @@
+import * as z from 'zod/mini';
+
+import type { CareEvent } from '../../domain/events/careEvent';
+import { getSum } from '../../domain/math/statistics';
+import { splitIntoBatches } from '../../domain/sync/batches';
+import { compareByStart } from '../../domain/sync/eventIndex';
+import { decodeRecord, encodeRecord, recordTuplesSchema } from '../../domain/sync/eventTuple';
+import { createImportedEvent } from '../../domain/sync/importRecord';
+import { createSerialQueue } from '../serialQueue';
+import { createChangeEmitter, type EventLayer } from './eventLayer';
+import { type SyncContext, writeWithPriority } from './syncContext';
+
+const INDEX_KEY = 'import-outbox';
+/** Also bounds the time for which a batch in flight delays an edit on the shared connection. */
+const BATCH_SIZE = 150;
+/** The outbox may take this much storage, relative to the baby's share of the cache. */
+const CAPACITY_RATIO = 0.8;
+
+const indexSchema = z.object({
+  /** `size` is 0 for a batch that did not fit on disk and exists in memory only. */
+  batches: z.array(z.object({ id: z.int(), count: z.int(), size: z.int() })),
+  wasInterrupted: z.boolean(),
+});
+
+type OutboxIndex = z.infer<typeof indexSchema>;
+type BatchEntry = OutboxIndex['batches'][number];
+
+/** Imported records that the server does not have yet. */
+export interface ImportOutbox extends EventLayer {
+  getPendingCount(): number;
+  wasInterrupted(): boolean;
+  /** Reads the stored batches into memory, which opening the outbox does not do. */
+  load(): Promise<void>;
+  /** Skips the events that are in the outbox already. */
+  addEvents(events: readonly CareEvent[]): Promise<void>;
+  findNextBatch(): { id: number; events: readonly CareEvent[] } | null;
+  removeBatch(batchId: number): Promise<void>;
+  dismissInterruption(): Promise<void>;
+}
+
+function getBatchKey(batchId: number): string {
+  return `import-batch-${batchId}`;
+}
+
+export async function openImportOutbox(context: SyncContext): Promise<ImportOutbox> {
+  const { storage, cacheBudget } = context;
+  const changes = createChangeEmitter();
+  const enqueue = createSerialQueue();
+  const eventsByBatch = new Map<number, readonly CareEvent[]>();
+  const eventsById = new Map<string, CareEvent>();
+  let index = (await storage.read(INDEX_KEY, indexSchema)) ?? {
+    batches: [],
+    wasInterrupted: false,
+  };
+
+  async function writeIndex(fields: Partial<OutboxIndex>): Promise<void> {
+    await writeWithPriority(context, INDEX_KEY, { ...index, ...fields });
+    index = { ...index, ...fields };
+  }
+
+  function holdBatch(batchId: number, events: readonly CareEvent[]): void {
+    eventsByBatch.set(batchId, events);
+    events.forEach((event) => eventsById.set(event.id, event));
+  }
+
+  async function loadBatches(): Promise<void> {
+    const unloaded = index.batches.filter(({ id }) => !eventsByBatch.has(id));
+    if (unloaded.length === 0) return;
+    for (const { id } of unloaded.filter(({ size }) => size > 0)) {
+      const tuples = await storage.read(getBatchKey(id), recordTuplesSchema);
+      if (tuples)
+        holdBatch(
+          id,
+          tuples.map((tuple) => createImportedEvent(decodeRecord(tuple), context)),
+        );
+    }
+    const batches = index.batches.filter(({ id }) => eventsByBatch.has(id));
+    if (batches.length < index.batches.length) index = { batches, wasInterrupted: true };
+    changes.emit([...eventsById.values()]);
+  }
+
+  /** Stores as many of `batches`, in order, as fit. */
+  async function storeBatches(batches: readonly CareEvent[][]): Promise<BatchEntry[]> {
+    const firstId = Math.max(0, ...index.batches.map(({ id }) => id)) + 1;
+    const entries = batches.map(({ length }, offset) => ({
+      id: firstId + offset,
+      count: length,
+      size: 0,
+    }));
+    let freeSize =
+      cacheBudget.getShare() * CAPACITY_RATIO - getSum(index.batches.map(({ size }) => size));
+    for (const [offset, entry] of entries.entries()) {
+      const tuples = batches[offset].map(encodeRecord);
+      const size = JSON.stringify(tuples).length;
+      if (size > freeSize || !(await storage.tryWrite(getBatchKey(entry.id), tuples))) break;
+      entry.size = size;
+      freeSize -= size;
+    }
+    return entries;
+  }
+
+  // The oldest batches are stored and the newest are sent first: the family sees recent days
+  // soonest, and whatever did not fit on disk is at risk for the shortest time.
+  async function addEvents(events: readonly CareEvent[]): Promise<void> {
+    await loadBatches();
+    const added = events.filter(({ id }) => !eventsById.has(id)).sort(compareByStart);
+    const batches = splitIntoBatches(added, BATCH_SIZE);
+    const entries = await storeBatches(batches);
+    try {
+      await writeIndex({ batches: [...index.batches, ...entries], wasInterrupted: false });
+    } catch (error) {
+      await Promise.all(entries.map(({ id }) => storage.remove(getBatchKey(id))));
+      throw error;
+    }
+    entries.forEach(({ id }, offset) => holdBatch(id, batches[offset]));
+    changes.emit(added);
+  }
+
+  async function removeBatch(batchId: number): Promise<void> {
+    const events = eventsByBatch.get(batchId) ?? [];
+    await writeIndex({ batches: index.batches.filter(({ id }) => id !== batchId) });
+    eventsByBatch.delete(batchId);
+    events.forEach(({ id }) => eventsById.delete(id));
+    changes.emit(events);
+    await storage.remove(getBatchKey(batchId));
+  }
+
+  return {
+    findEvent: (eventId) => eventsById.get(eventId),
+    listEvents: () => [...eventsById.values()],
+    subscribe: changes.subscribe,
+    getPendingCount: () => getSum(index.batches.map(({ count }) => count)),
+    wasInterrupted: () => index.wasInterrupted,
+    load: () => enqueue(loadBatches),
+    addEvents: (events) => enqueue(() => addEvents(events)),
+    findNextBatch() {
+      const entry = index.batches.at(-1);
+      const events = entry && eventsByBatch.get(entry.id);
+      return entry && events ? { id: entry.id, events } : null;
+    },
+    removeBatch: (batchId) => enqueue(() => removeBatch(batchId)),
+    dismissInterruption: () =>
+      enqueue(async () => {
+        await writeIndex({ wasInterrupted: false });
+        changes.emit([]);
+      }),
+  };
+}
