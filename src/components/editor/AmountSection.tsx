@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { TextInput, View } from 'react-native';
+
+import { COLORS } from '../../constants/tokens';
+import { usePreferences } from '../../context/account';
+import { usePorts } from '../../context/app';
+import { AMOUNT_STEPS, stepAmount } from '../../domain/editor/quantities';
+import { announceMessage } from '../../ui/announce';
+import { AppText } from '../../ui/AppText';
+import { IconButton } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { FieldError } from '../../ui/FieldError';
+import type { SectionProps } from './sectionProps';
+
+export function AmountSection({ editor }: SectionProps): ReactElement {
+  const { haptics } = usePorts();
+  const unit = usePreferences().volumeUnit;
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control: editor.form.control, name: 'amount' });
+  const stepLabel = `${AMOUNT_STEPS[unit]} ${unit}`;
+
+  function applyStep(direction: 1 | -1): void {
+    const amount = stepAmount(value, unit, direction);
+    haptics.playTap();
+    onChange(amount);
+    announceMessage(`${amount} ${unit}`);
+  }
+
+  return (
+    <Card className="items-center gap-2">
+      <AppText variant="small" tone="muted" aria-hidden>
+        Amount in {unit}
+      </AppText>
+      <View className="flex-row items-center gap-4 self-stretch">
+        <IconButton icon="remove" label={`${stepLabel} less`} onPress={() => applyStep(-1)} />
+        <TextInput
+          ref={ref}
+          aria-label={`Amount in ${unit}`}
+          inputMode="decimal"
+          enterKeyHint="done"
+          keyboardAppearance="dark"
+          selectTextOnFocus
+          maxFontSizeMultiplier={1.15}
+          placeholder="0"
+          placeholderTextColor={COLORS.muted}
+          selectionColor={COLORS.gold}
+          className={`min-h-[68px] min-w-0 flex-1 rounded-xl border bg-night/50 font-bold text-[40px] text-ink web:outline-none ${error ? 'border-danger' : 'border-outline focus:border-accent'}`}
+          style={{ textAlign: 'center' }}
+          value={value}
+          onChangeText={onChange}
+          onBlur={onBlur}
+        />
+        <IconButton icon="add" label={`${stepLabel} more`} onPress={() => applyStep(1)} />
+      </View>
+      <FieldError message={error?.message} />
+    </Card>
+  );
+}

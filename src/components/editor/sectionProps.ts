@@ -1,0 +1,7 @@
+import type { EditorTiming } from './useEditorTiming';
+import type { EventEditor } from './useEventEditor';
+
+export interface SectionProps {
+  editor: EventEditor;
+  timing: EditorTiming;
+}

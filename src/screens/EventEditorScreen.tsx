@@ -1,0 +1,53 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactElement, useState } from 'react';
+
+import { Screen } from '../components/common/Screen';
+import { EventForm } from '../components/editor/EventForm';
+import { useActiveBaby } from '../context/activeBaby';
+import { usePorts } from '../context/app';
+import {
+  createNewEventSource,
+  createSavedEventSource,
+  type EditorSource,
+} from '../domain/editor/editorSource';
+import { EmptyState } from '../ui/EmptyState';
+
+type EditorParams = ReactNavigation.RootParamList['EventEditor'];
+
+function EditorSession({ params }: { params: EditorParams }): ReactElement {
+  const { clock, createId } = usePorts();
+  const { eventLog, stopwatch } = useActiveBaby().services;
+
+  const [source] = useState((): EditorSource | undefined => {
+    if ('eventId' in params) {
+      const event = eventLog.findEvent(params.eventId);
+      return event && !event.deleted ? createSavedEventSource(event) : undefined;
+    }
+    return createNewEventSource(params, {
+      eventId: createId(),
+      recentEvents: eventLog.recentEvents.getState(),
+      stopwatch: stopwatch.store.getState(),
+      now: clock.getTime(),
+    });
+  });
+
+  if (source) return <EventForm source={source} />;
+  return (
+    <Screen title="Record">
+      <EmptyState
+        icon={SearchX}
+        title="This record is gone"
+        message="Someone in your family has deleted it."
+      />
+    </Screen>
+  );
+}
+
+export function EventEditorScreen({
+  route: { params },
+}: StaticScreenProps<EditorParams>): ReactElement {
+  const { baby } = useActiveBaby();
+  // A tapped notification can point an open editor at another baby or kind.
+  return <EditorSession key={JSON.stringify([baby.id, params])} params={params} />;
+}
