@@ -1,0 +1,16 @@
+import { createRandom } from '../../src/domain/math/random';
+
+export interface NoiseOptions {
+  durationSec: number;
+  sampleRate: number;
+  levelDb: number;
+}
+
+/** Returns white noise with an RMS level of `levelDb` dBFS. */
+export function synthesiseNoise({ durationSec, sampleRate, levelDb }: NoiseOptions): Float32Array {
+  const random = createRandom(1);
+  const peak = Math.sqrt(3) * 10 ** (levelDb / 20);
+  return new Float32Array(Math.round(durationSec * sampleRate)).map(
+    () => peak * (2 * random() - 1),
+  );
+}

@@ -1,0 +1,52 @@
+import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+import Papa from 'papaparse';
+import * as z from 'zod/mini';
+
+const TEST_SHARE = 0.14;
+const TUNING_SHARE = 0.16;
+
+const manifestRowSchema = z.object({
+  file: z.string(),
+  label: z.enum(['cry', 'other']),
+  category: z.string(),
+  source: z.string(),
+  source_id: z.string(),
+  licence: z.string(),
+  credit: z.string(),
+});
+
+export type ManifestRow = z.infer<typeof manifestRowSchema>;
+export type Split = 'train' | 'tuning' | 'test';
+
+/** Reads `manifest.csv` in `clipDirectory` and makes each row's `file` absolute. */
+export function readManifest(clipDirectory: string): ManifestRow[] {
+  const text = readFileSync(join(clipDirectory, 'manifest.csv'), 'utf8');
+  const { data } = Papa.parse(text, { header: true, skipEmptyLines: true });
+  return z
+    .array(manifestRowSchema)
+    .parse(data)
+    .map((row) => ({ ...row, file: resolve(clipDirectory, row.file) }));
+}
+
+/** Splits by source. A source with any clip whose licence forbids training is only tested on. */
+export function selectSplit(rows: readonly ManifestRow[], split: Split): ManifestRow[] {
+  const restrictedSources = new Set(
+    rows.filter((row) => !isTrainingAllowed(row)).map((row) => row.source_id),
+  );
+  return rows.filter(
+    ({ source_id: sourceId }) =>
+      (restrictedSources.has(sourceId) ? 'test' : assignSplit(sourceId)) === split,
+  );
+}
+
+function isTrainingAllowed({ licence, source, credit }: ManifestRow): boolean {
+  return !licence.includes('NC') || (source === 'ESC-50' && /\(original CC(0|-BY)\)$/.test(credit));
+}
+
+function assignSplit(sourceId: string): Split {
+  const fraction = createHash('sha256').update(sourceId).digest().readUInt32BE() / 2 ** 32;
+  if (fraction < TEST_SHARE) return 'test';
+  return fraction < TEST_SHARE + TUNING_SHARE ? 'tuning' : 'train';
+}
