@@ -1,0 +1,20 @@
+import { estimateGapDuration, LONGEST_GAP_MS } from './dailyPattern';
+import type { RhythmHistory } from './rhythmHistory';
+
+export interface SleepEstimate {
+  expectedAt: number;
+  awakeSince: number;
+}
+
+/** Returns null with too little history, or when sleep has gone unlogged for over 12 hours. */
+export function estimateNextSleep(history: RhythmHistory, now: number): SleepEstimate | null {
+  const sleeps = history.sleeps.filter((sleep) => sleep.startAt <= now);
+  const awakeSince = sleeps.at(-1)?.endAt;
+  if (awakeSince === undefined || now - awakeSince > LONGEST_GAP_MS) return null;
+
+  const wakeWindows = sleeps
+    .slice(1)
+    .map((sleep, index) => ({ startAt: sleeps[index].endAt, endAt: sleep.startAt }));
+  const awakeMs = estimateGapDuration(wakeWindows, awakeSince);
+  return awakeMs === null ? null : { expectedAt: awakeSince + awakeMs, awakeSince };
+}
