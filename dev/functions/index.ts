@@ -15,3 +15,5 @@ export const {
   removeMember,
   requestDeletion,
 } = createFunctions({ app: initializeApp(), pushGateway: createLocalPushGateway() });
+
+export { seedDemoFamily } from './seedDemoFamily';
