@@ -1,7 +1,7 @@
 import type { Baby } from '../family/baby';
 import type { Membership } from '../family/membership';
 
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 
 /** Every Firestore document names its format. Instants are epoch milliseconds. */
 export type Versioned<Fields> = Fields & { schemaVersion: typeof SCHEMA_VERSION };
