@@ -1,14 +1,13 @@
-import { requestRecordingPermissionsAsync } from 'expo-audio';
+import { getRecordingPermissionsAsync } from 'expo-audio';
 
-import type { Permission } from '../../ports/permission';
+import type { Permission, PermissionStatus } from '../../ports/permission';
 
+async function getStatus(): Promise<PermissionStatus> {
+  const { state } = await navigator.permissions.query({ name: 'microphone' });
+  return state === 'prompt' ? 'undetermined' : state;
+}
+
+/** In a browser, expo-audio's `getRecordingPermissionsAsync` prompts if undetermined, so it is the request. */
 export function createMicrophonePermission(): Permission {
-  return {
-    // In a browser, expo-audio's getRecordingPermissionsAsync prompts when the status is undetermined.
-    async getStatus() {
-      const { state } = await navigator.permissions.query({ name: 'microphone' });
-      return state === 'prompt' ? 'undetermined' : state;
-    },
-    request: async () => (await requestRecordingPermissionsAsync()).status,
-  };
+  return { getStatus, request: async () => (await getRecordingPermissionsAsync()).status };
 }

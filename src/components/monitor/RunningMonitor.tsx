@@ -14,7 +14,7 @@ import { Footnote, SupervisionFootnote } from './Footnote';
 import { SessionControls } from './SessionControls';
 import { SessionEventList } from './SessionEventList';
 import { StatusPanel } from './StatusPanel';
-import { useIdleDimming } from './useIdleDimming';
+import { useIdleTimeout } from './useIdleTimeout';
 
 interface RunningMonitorProps {
   session: Pick<MonitorSession, 'startedAt' | 'cries' | 'gaps'>;
@@ -25,7 +25,8 @@ export function RunningMonitor({ session }: RunningMonitorProps): ReactElement {
   const areNotificationsDenied = useMonitorSnapshot((snapshot) => snapshot.areNotificationsDenied);
   const isWakeLockRefused = useMonitorSnapshot((snapshot) => snapshot.isWakeLockRefused);
   const isFocused = useIsFocused();
-  const { isDimmed, reportTouch } = useIdleDimming(isFocused && status.kind !== 'paused');
+  const { isIdle, reportTouch } = useIdleTimeout(isFocused);
+  const isDimmed = isIdle && status.kind !== 'paused';
   const elapsedMs = useNow() - session.startedAt;
   const startText = `Since ${useDateFormatter().formatTime(session.startedAt)}`;
 
