@@ -41,7 +41,7 @@ function buildRequests(): CallableRequests {
 }
 
 test.each(ACTIVE_USER_CALLABLES)("%s refuses a deleted user's unexpired token", async (name) => {
-  await requestDeletion(ownerId);
+  await server.callAs(ownerId, 'requestDeletion', {});
   await expectRefusal(server.callAs(ownerId, name, buildRequests()[name]), 'account-deleted');
 });
 
