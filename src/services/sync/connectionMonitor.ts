@@ -44,7 +44,7 @@ export function createConnectionMonitor(context: SyncContext): ConnectionMonitor
       if (isDisposed()) return;
       delayMs *= growthFactor;
       cancelTimer = clock.setTimer(handleTimer, delayMs);
-      if (hasNetwork !== false) resetConnection(MIN_RESET_GAP_MS);
+      if (hasNetwork !== false || lifecycle.isForeground()) resetConnection(MIN_RESET_GAP_MS);
     }
     return () => cancelTimer();
   }
