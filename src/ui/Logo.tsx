@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import Svg, { Path } from 'react-native-svg';
+
+import { LOGO_SHAPES, LOGO_VIEW_BOX_SIZE } from '../constants/logoArtwork';
+
+interface LogoProps {
+  size: number;
+}
+
+export function Logo({ size }: LogoProps): ReactElement {
+  return (
+    <Svg
+      width={size}
+      height={size}
+      viewBox={`0 0 ${LOGO_VIEW_BOX_SIZE} ${LOGO_VIEW_BOX_SIZE}`}
+      aria-hidden
+    >
+      {Object.entries(LOGO_SHAPES).map(([name, { path, color, strokeWidth }]) =>
+        strokeWidth ? (
+          <Path
+            key={name}
+            d={path}
+            fill="none"
+            stroke={color}
+            strokeWidth={strokeWidth}
+            strokeLinecap="round"
+          />
+        ) : (
+          <Path key={name} d={path} fill={color} />
+        ),
+      )}
+    </Svg>
+  );
+}
