@@ -6,7 +6,8 @@ import { delimiter, join } from 'node:path';
 export class PrerequisiteError extends Error {}
 
 export function findExecutable(name: string): string | undefined {
-  return (process.env.PATH ?? '')
+  const searchPath: string = process.env.PATH ?? '';
+  return searchPath
     .split(delimiter)
     .map((directory) => join(directory, name))
     .find((path) => existsSync(path));

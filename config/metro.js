@@ -1,0 +1,24 @@
+const { join } = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const ROOT_DIRECTORY = join(__dirname, '..');
+
+/** Returns the Metro config of the release project or the dev project. */
+function createMetroConfig(projectDirectory) {
+  const config = getDefaultConfig(projectDirectory);
+  config.watchFolders = [ROOT_DIRECTORY];
+  // Modules are evaluated on first use, which keeps Firebase and unopened screens out of start-up.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
+  return withNativeWind(config, {
+    input: join(ROOT_DIRECTORY, 'global.css'),
+    configPath: join(ROOT_DIRECTORY, 'tailwind.config.ts'),
+    inlineRem: 16,
+    disableTypeScriptGeneration: true,
+  });
+}
+
+module.exports = { createMetroConfig };
