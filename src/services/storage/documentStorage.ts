@@ -16,6 +16,8 @@ export interface DocumentStorage {
   read<Value>(key: string, schema: z.ZodMiniType<Value>): Promise<Value | null>;
   /** Reports the failure and rejects when the value cannot be stored. */
   write(key: string, value: unknown): Promise<void>;
+  /** For expendable data: resolves to false, and reports nothing, when the value cannot be stored. */
+  tryWrite(key: string, value: unknown): Promise<boolean>;
   remove(key: string): Promise<void>;
   /** Lists keys relative to this scope, without its quarantined ones. */
   listKeys(): Promise<string[]>;
@@ -28,6 +30,10 @@ interface StorageDependencies {
   keyValueStorage: KeyValueStorage;
   createId: () => string;
   reportProblem: (problem: StorageProblem) => void;
+}
+
+function encodeDocument(value: unknown): string {
+  return JSON.stringify({ version: FORMAT_VERSION, data: value });
 }
 
 function decodeDocument<Value>(text: string, schema: z.ZodMiniType<Value>): Value {
@@ -52,14 +58,20 @@ function createScopedStorage(
     return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
   }
 
-  async function writeText(key: string, text: string): Promise<void> {
+  async function tryWriteText(key: string, text: string): Promise<boolean> {
     if (isDestroyed()) throw new Error(`Cannot write "${key}": scope "${prefix}" was destroyed`);
     try {
       await keyValueStorage.setItem(prefix + key, text);
-    } catch (error) {
-      reportProblem('full');
-      throw error;
+      return true;
+    } catch {
+      return false;
     }
+  }
+
+  async function writeText(key: string, text: string): Promise<void> {
+    if (await tryWriteText(key, text)) return;
+    reportProblem('full');
+    throw new Error(`Cannot write "${key}" (${text.length} characters): storage is full`);
   }
 
   function remove(key: string): Promise<void> {
@@ -79,7 +91,8 @@ function createScopedStorage(
         return null;
       }
     },
-    write: (key, value) => writeText(key, JSON.stringify({ version: FORMAT_VERSION, data: value })),
+    write: (key, value) => writeText(key, encodeDocument(value)),
+    tryWrite: (key, value) => tryWriteText(key, encodeDocument(value)),
     remove,
     listKeys: async () => (await listAllKeys()).filter((key) => !key.startsWith(QUARANTINE_PREFIX)),
     createScope: (name) => createScopedStorage(dependencies, `${prefix}${name}/`, isDestroyed),
