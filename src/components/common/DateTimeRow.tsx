@@ -11,8 +11,10 @@ import { FieldRow } from '../../ui/FieldRow';
 interface DateTimeRowProps {
   label: string;
   mode: 'date' | 'datetime';
-  /** Epoch milliseconds. When null, the picker opens on the current time. */
+  /** Epoch milliseconds. */
   value: number | null;
+  /** Where the picker opens when `value` is null. Defaults to the current time. */
+  initialPickerValue?: number;
   placeholder?: string;
   error?: string;
   /** Whether phones offer days after today. Callers must still validate the result. */
@@ -25,6 +27,7 @@ export function DateTimeRow({
   label,
   mode,
   value,
+  initialPickerValue,
   placeholder,
   error,
   allowsFutureDays = false,
@@ -49,7 +52,7 @@ export function DateTimeRow({
         placeholder={placeholder}
         error={error}
         chevron="down"
-        onPress={() => setPickerValue(value ?? clock.getTime())}
+        onPress={() => setPickerValue(value ?? initialPickerValue ?? clock.getTime())}
       />
       {pickerValue !== null && (
         <DateTimePicker

@@ -10,11 +10,18 @@ export function formatDuration(durationMs: number): string {
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
 
+/** Formats `elapsedMs` as "1 h 48 min" or "3 days". Returns null under one minute. */
+export function formatElapsed(elapsedMs: number): string | null {
+  if (elapsedMs < MINUTE_MS) return null;
+  return elapsedMs < 2 * DAY_MS
+    ? formatDuration(elapsedMs)
+    : `${Math.floor(elapsedMs / DAY_MS)} days`;
+}
+
 /** Formats `elapsedMs` as "just now", "1 h 48 min ago" or "3 days ago". */
 export function formatTimeAgo(elapsedMs: number): string {
-  if (elapsedMs < MINUTE_MS) return 'just now';
-  if (elapsedMs >= 2 * DAY_MS) return `${Math.floor(elapsedMs / DAY_MS)} days ago`;
-  return `${formatDuration(elapsedMs)} ago`;
+  const elapsed = formatElapsed(elapsedMs);
+  return elapsed === null ? 'just now' : `${elapsed} ago`;
 }
 
 /** Splits `durationMs` into zero-padded hours, minutes and seconds. */

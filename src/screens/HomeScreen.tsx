@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+
+import { RemovalNotice } from '../components/baby/RemovalNotice';
+import { BedtimeCard } from '../components/bedtime/BedtimeCard';
+import { Screen } from '../components/common/Screen';
+import { AppointmentCard } from '../components/home/AppointmentCard';
+import { EventGrid } from '../components/home/EventGrid';
+import { HomeHeader } from '../components/home/HomeHeader';
+import { StatusCard } from '../components/home/StatusCard';
+import { MonitorStoppedNotice } from '../components/monitor/MonitorStoppedNotice';
+import { StopwatchCard } from '../components/stopwatch/StopwatchCard';
+import { SyncStatusLine } from '../components/sync/SyncStatusLine';
+
+export function HomeScreen(): ReactElement {
+  return (
+    <Screen header={<HomeHeader />}>
+      <RemovalNotice />
+      <MonitorStoppedNotice />
+      <SyncStatusLine />
+      <StatusCard />
+      <BedtimeCard />
+      <StopwatchCard />
+      <AppointmentCard />
+      <EventGrid />
+    </Screen>
+  );
+}

@@ -1,0 +1,80 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { MOTION_MS } from '../constants/tokens';
+import { useActiveBaby } from '../context/activeBaby';
+import { AccountScreen } from '../screens/AccountScreen';
+import { AddBabyScreen } from '../screens/AddBabyScreen';
+import { BabyProfileScreen } from '../screens/BabyProfileScreen';
+import { BabySetupScreen } from '../screens/BabySetupScreen';
+import { DeleteDataScreen } from '../screens/DeleteDataScreen';
+import { EventEditorScreen } from '../screens/EventEditorScreen';
+import { FamilyScreen } from '../screens/FamilyScreen';
+import { MonitorHistoryScreen } from '../screens/MonitorHistoryScreen';
+import { PrivacyScreen } from '../screens/PrivacyScreen';
+import { RecorderScreen } from '../screens/RecorderScreen';
+import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
+import { RoomTestScreen } from '../screens/RoomTestScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { SignInScreen } from '../screens/SignInScreen';
+import { SignUpScreen } from '../screens/SignUpScreen';
+import { renderInCrashBoundary } from './CrashBoundary';
+import type { StackParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+// `getComponent` defers the evaluation of a screen's modules until the screen first opens.
+const Stack = createNativeStackNavigator<StackParamList>();
+
+const STACK_PROPS = {
+  screenLayout: renderInCrashBoundary,
+  screenOptions: { headerShown: false, animation: 'fade', animationDuration: MOTION_MS.fadeIn },
+} as const;
+
+/** Available with or without a baby. */
+const ACCOUNT_SCREENS = (
+  <>
+    <Stack.Screen name="Account" getComponent={() => AccountScreen} />
+    <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+    <Stack.Screen name="DeleteData" getComponent={() => DeleteDataScreen} />
+  </>
+);
+
+export function SignInNavigator(): ReactElement {
+  return (
+    <Stack.Navigator {...STACK_PROPS}>
+      <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+      <Stack.Screen name="SignUp" getComponent={() => SignUpScreen} />
+      <Stack.Screen name="ResetPassword" getComponent={() => ResetPasswordScreen} />
+    </Stack.Navigator>
+  );
+}
+
+export function SetupNavigator(): ReactElement {
+  return (
+    <Stack.Navigator {...STACK_PROPS}>
+      <Stack.Screen name="BabySetup" getComponent={() => BabySetupScreen} />
+      {ACCOUNT_SCREENS}
+    </Stack.Navigator>
+  );
+}
+
+export function MainNavigator(): ReactElement {
+  const { baby } = useActiveBaby();
+  return (
+    <Stack.Navigator {...STACK_PROPS}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      {/* These close when the active baby changes, so a form cannot save to another baby. */}
+      <Stack.Group navigationKey={baby.id}>
+        <Stack.Screen name="EventEditor" getComponent={() => EventEditorScreen} />
+        <Stack.Screen name="BabyProfile" getComponent={() => BabyProfileScreen} />
+        <Stack.Screen name="Family" getComponent={() => FamilyScreen} />
+      </Stack.Group>
+      <Stack.Screen name="Recorder" getComponent={() => RecorderScreen} />
+      <Stack.Screen name="RoomTest" getComponent={() => RoomTestScreen} />
+      <Stack.Screen name="MonitorHistory" getComponent={() => MonitorHistoryScreen} />
+      <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Stack.Screen name="AddBaby" getComponent={() => AddBabyScreen} />
+      {ACCOUNT_SCREENS}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,31 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import type { AppServices } from '../services/composition/appServices';
+import type { StorageProblem } from '../services/storage/documentStorage';
+import { requestChoice } from '../ui/dialog';
+
+const PROBLEM_TEXTS: Record<StorageProblem, { title: string; message: string }> = {
+  full: {
+    title: 'This phone’s storage is full',
+    message: 'Your last change could not be saved. Free some space, then try again.',
+  },
+  damaged: {
+    title: 'Some saved data could not be read',
+    message:
+      'It was set aside, not erased. Records that had synced will download again. Please check your latest records and settings.',
+  },
+};
+
+export function useStorageProblemDialog({
+  storageProblem,
+  dismissStorageProblem,
+}: AppServices): void {
+  const problem = useStore(storageProblem);
+  useEffect(() => {
+    if (!problem) return;
+    void requestChoice({ ...PROBLEM_TEXTS[problem], choices: [], cancelLabel: 'OK' }).then(
+      dismissStorageProblem,
+    );
+  }, [problem, dismissStorageProblem]);
+}
