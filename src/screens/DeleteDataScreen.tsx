@@ -58,7 +58,7 @@ export function DeleteDataScreen(): ReactElement {
           icon={Smartphone}
           tone="health"
           title="Your data on this phone"
-          text="Voice recordings, monitor history, notifications and its copy of the records, including unsent edits."
+          text="Voice recordings, monitor history, notifications and its copy of the records, including unsent changes."
         />
         {!isKnown && (
           <FactRow

@@ -5,6 +5,7 @@ import { Screen } from '../components/common/Screen';
 import { AccountCard } from '../components/settings/AccountCard';
 import { UnitSettings } from '../components/settings/UnitSettings';
 import { useSignOut } from '../components/settings/useSignOut';
+import { SyncStatusLine } from '../components/sync/SyncStatusLine';
 import { useActiveBaby } from '../context/activeBaby';
 import { formatCount } from '../domain/text/plural';
 import { Button } from '../ui/Button';
@@ -18,6 +19,7 @@ export function SettingsScreen(): ReactElement {
 
   return (
     <Screen title="Settings">
+      <SyncStatusLine />
       <AccountCard onPress={() => navigate('Account')} />
       <RowGroup title={baby.name}>
         <FieldRow

@@ -129,6 +129,8 @@ export function createFakeAccountBackend(getTime: () => number = Date.now) {
       let isActive = true;
       let lastJson: string | undefined;
       function deliverValue() {
+        // Firestore confirms an unchanged value again after a reconnect.
+        if (!isOnline) lastJson = undefined;
         if (!isActive || !isOnline || areSnapshotsPaused) return;
         const json = JSON.stringify(readValue());
         if (json === undefined) {

@@ -1,10 +1,6 @@
-import {
-  GoogleSignin,
-  isErrorWithCode,
-  statusCodes,
-} from '@react-native-google-signin/google-signin';
+import { GoogleSignin, statusCodes } from '@react-native-google-signin/google-signin';
 
-import { RequestError } from '../../domain/account/requestError';
+import { getErrorCode, RequestError } from '../../domain/account/requestError';
 import type { SocialToken, SocialTokenProvider } from '../../ports/socialTokenProvider';
 
 interface GoogleClientIds {
@@ -31,9 +27,9 @@ export function createGoogleTokenProvider(clientIds: GoogleClientIds): SocialTok
       try {
         return await promptForToken(clientIds);
       } catch (error) {
-        if (!isErrorWithCode(error)) throw error;
-        if (error.code === statusCodes.IN_PROGRESS) return null;
-        if (error.code === statusCodes.PLAY_SERVICES_NOT_AVAILABLE) {
+        const code = getErrorCode(error);
+        if (code === statusCodes.IN_PROGRESS) return null;
+        if (code === statusCodes.PLAY_SERVICES_NOT_AVAILABLE) {
           throw new RequestError('provider-unavailable', { cause: error });
         }
         throw error;

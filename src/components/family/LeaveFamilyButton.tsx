@@ -23,7 +23,9 @@ export function LeaveFamilyButton(): ReactElement {
   async function confirmLeaving(): Promise<void> {
     const pendingEditCount = countPendingEdits(openBaby);
     const warning =
-      pendingEditCount > 0 ? ` ${formatCount(pendingEditCount, 'unsent edit')} will be lost.` : '';
+      pendingEditCount > 0
+        ? ` ${formatCount(pendingEditCount, 'unsent change')} will be lost.`
+        : '';
     const isConfirmed = await requestConfirmation({
       title: `Leave ${baby.name}’s family?`,
       message: `The records stay with the family and are taken off this phone. You need a new code to come back.${warning}`,

@@ -15,9 +15,9 @@ function confirmSignOut(pendingEditCount: number): Promise<boolean> {
     });
   }
   return requestConfirmation({
-    title: `${formatCount(pendingEditCount, 'edit has', 'edits have')} not been sent`,
+    title: `${formatCount(pendingEditCount, 'change has', 'changes have')} not been sent`,
     message:
-      'Unsent edits stay on this phone, and your family will not see them until you sign in here again.',
+      'Unsent changes stay on this phone, and your family will not see them until you sign in here again.',
     confirmLabel: 'Sign out anyway',
     cancelLabel: 'Stay signed in',
     isDestructive: true,

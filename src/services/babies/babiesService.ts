@@ -152,7 +152,7 @@ export async function openBabiesService(
     },
     leaveBaby,
     dismissRemoval,
-    reconnect: () => runInBackground('reset the connection', backend.events.resetConnection()),
+    reconnect: () => runInBackground('reset the connection', backend.events.resetConnection(0)),
     start() {
       registry.start();
       stopWatching = watchFamilies(dependencies, {
