@@ -65,7 +65,11 @@ export function MainNavigator(): ReactElement {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {/* These close when the active baby changes, so a form cannot save to another baby. */}
       <Stack.Group navigationKey={baby.id}>
-        <Stack.Screen name="EventEditor" getComponent={() => EventEditorScreen} />
+        <Stack.Screen
+          name="EventEditor"
+          getId={({ params }) => JSON.stringify(params)}
+          getComponent={() => EventEditorScreen}
+        />
         <Stack.Screen name="BabyProfile" getComponent={() => BabyProfileScreen} />
         <Stack.Screen name="Family" getComponent={() => FamilyScreen} />
       </Stack.Group>

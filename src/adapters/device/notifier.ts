@@ -90,6 +90,8 @@ export function createNotifier(): Notifier {
       getStatus: getPermissionStatus,
       async request() {
         await ensureConfigured();
+        // On Android even a request that shows no prompt pauses the activity.
+        if ((await getPermissionStatus()) === 'granted') return 'granted';
         return (await requestPermissionsAsync()).status;
       },
     },
