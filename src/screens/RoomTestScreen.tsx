@@ -15,7 +15,7 @@ export function RoomTestScreen(): ReactElement {
   return (
     <Screen
       title="Test the room"
-      footer={<Button variant="filled" label="Done" onPress={() => navigation.goBack()} />}
+      footer={<Button variant="tinted" label="Done" onPress={() => navigation.goBack()} />}
     >
       {isMicrophoneDenied ? <MicrophoneNotice /> : <PlacementCheck />}
       <VolumeCheck />

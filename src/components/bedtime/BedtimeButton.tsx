@@ -6,7 +6,7 @@ import { useActiveBaby } from '../../context/activeBaby';
 import { useIsBedtimeRunning } from '../../context/monitor';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
-import { reportFailure } from '../../ui/toast';
+import { reportFailure, showToast } from '../../ui/toast';
 import { Touchable } from '../../ui/Touchable';
 import { useStartStopwatch } from '../stopwatch/useStartStopwatch';
 
@@ -15,14 +15,18 @@ export function BedtimeButton(): ReactElement | null {
   const { baby, services } = useActiveBaby();
   const navigation = useNavigation();
   const startStopwatch = useStartStopwatch();
-  if (useIsBedtimeRunning()) return null;
+  const isBedtimeRunning = useIsBedtimeRunning();
+  if (isBedtimeRunning) return null;
 
   async function beginBedtime(): Promise<void> {
     const isTiming = await startStopwatch('sleep');
     const stopwatch = services.stopwatch.store.getState();
     if (!isTiming || !stopwatch) return;
     navigation.navigate('Tabs', { screen: 'Monitor' });
-    await bedtime.beginBedtime(baby.id, stopwatch.eventId);
+    const playResult = await bedtime.beginBedtime(baby.id, stopwatch.eventId);
+    if (playResult === 'failed') {
+      showToast({ message: 'The bedtime sound could not be played.', isError: true });
+    }
   }
 
   return (

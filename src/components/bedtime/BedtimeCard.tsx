@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useDateFormatter } from '../../context/dateFormat';
-import { useIsBedtimeRunning, useMonitorStatus } from '../../context/monitor';
-import { useCurrentPlayback } from '../../context/playback';
-import { describeStatus } from '../../domain/monitor/statusText';
+import { useIsBedtimeRunning, useIsMonitorRunning } from '../../context/monitor';
 import { AppText } from '../../ui/AppText';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
@@ -13,25 +10,18 @@ import { STATUS_APPEARANCES } from '../monitor/statusAppearance';
 import { useEndBedtime } from './useEndBedtime';
 
 export function BedtimeCard(): ReactElement | null {
-  const status = useMonitorStatus();
-  const playback = useCurrentPlayback();
-  const { formatTime } = useDateFormatter();
+  const isBedtimeRunning = useIsBedtimeRunning();
+  const isMonitorRunning = useIsMonitorRunning();
   const endBedtime = useEndBedtime();
-  if (!useIsBedtimeRunning()) return null;
+  if (!isBedtimeRunning) return null;
 
   return (
-    <Card isHighlighted padding="compact" className="flex-row items-center gap-3">
-      <Badge {...STATUS_APPEARANCES[status.kind]} />
+    <Card isHighlighted padding="compact" className="flex-row items-center gap-2.5">
+      <Badge {...STATUS_APPEARANCES.sound} />
       <View accessible className="flex-1">
         <AppText variant="label">Bedtime</AppText>
-        {playback?.status === 'playing' && (
-          <AppText variant="hint">Playing {playback.sound.title}</AppText>
-        )}
-        <AppText variant="hint">
-          Monitor:{' '}
-          {status.kind === 'stopped'
-            ? 'off'
-            : describeStatus(status, formatTime).title.toLowerCase()}
+        <AppText variant="hint" tone={isMonitorRunning ? 'muted' : 'accent'}>
+          {isMonitorRunning ? 'Awake saves the sleep' : 'The monitor is off'}
         </AppText>
       </View>
       <Button isCompact variant="tinted" icon="sunny-outline" label="Awake" onPress={endBedtime} />

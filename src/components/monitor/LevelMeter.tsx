@@ -12,12 +12,14 @@ import { AppText } from '../../ui/AppText';
 
 const BAR_SPACING = 6;
 const BAR_WIDTH = 3;
+/** With round caps, a dash this short is a dot that marks the slot of a bar. */
+const DOT_LENGTH = 0.01;
 const WIDTH = METER_FRAME_COUNT * BAR_SPACING;
 const HEIGHT = 64;
-const THRESHOLD_Y = 18;
+const THRESHOLD_Y = 20;
 const BASE_Y = HEIGHT - BAR_WIDTH;
 /** Loud sounds reach far above the threshold, so that part of the scale is compressed. */
-const UNITS_PER_DB = { belowThreshold: 2, aboveThreshold: 0.6 };
+const UNITS_PER_DB = { belowThreshold: 1.9, aboveThreshold: 0.45 };
 const NO_LEVELS: RoomLevels = [];
 
 /** Returns the bars on one side of the threshold as a single path, the newest at the right edge. */
@@ -57,6 +59,16 @@ export function LevelMeter({ isVisible }: { isVisible: boolean }): ReactElement 
           stroke={COLORS.gold}
           strokeOpacity={0.7}
           strokeDasharray="3 5"
+        />
+        <Line
+          x1={BAR_SPACING / 2}
+          x2={WIDTH}
+          y1={BASE_Y}
+          y2={BASE_Y}
+          stroke={COLORS.cloud}
+          strokeWidth={BAR_WIDTH}
+          strokeLinecap="round"
+          strokeDasharray={[DOT_LENGTH, BAR_SPACING - DOT_LENGTH]}
         />
         <Path
           d={buildBarPath(levels, 'belowThreshold')}

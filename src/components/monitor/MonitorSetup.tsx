@@ -21,7 +21,8 @@ export function MonitorSetup(): ReactElement {
   const navigation = useNavigation();
   const { baby } = useActiveBaby();
   const isMicrophoneDenied = useMonitorSnapshot((snapshot) => snapshot.isMicrophoneDenied);
-  const isShortWindow = useIsShortWindow();
+  // On a small or full screen, the emblem would hide the settings and a filled button would glare.
+  const isCompact = useIsShortWindow() || isMicrophoneDenied;
   const startMonitor = useStartMonitor();
 
   return (
@@ -38,13 +39,16 @@ export function MonitorSetup(): ReactElement {
         />
       }
       footer={
-        <Button variant="filled" icon="play-outline" label="Start monitor" onPress={startMonitor} />
+        <Button
+          variant={isCompact ? 'tinted' : 'filled'}
+          icon="play-outline"
+          label="Start monitor"
+          onPress={startMonitor}
+        />
       }
     >
       {isMicrophoneDenied && <MicrophoneNotice />}
-      {!isMicrophoneDenied && !isShortWindow && (
-        <StatusEmblem {...STATUS_APPEARANCES.listening} size={136} />
-      )}
+      {!isCompact && <StatusEmblem {...STATUS_APPEARANCES.listening} size={136} />}
       <BedtimeCard />
       <MonitorSettingsCard />
       <Footnote icon="shield-checkmark-outline" tone="diaper">

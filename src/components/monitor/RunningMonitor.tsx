@@ -30,33 +30,45 @@ export function RunningMonitor({ session }: RunningMonitorProps): ReactElement {
   const elapsedMs = useNow() - session.startedAt;
   const startText = `Since ${useDateFormatter().formatTime(session.startedAt)}`;
 
+  /** Sees every touch first, and claims none. */
+  function observeTouch(): boolean {
+    reportTouch();
+    return false;
+  }
+
   return (
-    <View className="flex-1" onTouchStart={isDimmed ? undefined : reportTouch}>
-      <Screen
-        isDimmed
-        title="Cry monitor"
-        subtitle={elapsedMs < MINUTE_MS ? startText : `${startText} · ${formatDuration(elapsedMs)}`}
-        footer={<SessionControls />}
-      >
-        <StatusPanel status={status} isVisible={isFocused} />
-        {isWakeLockRefused ? (
-          <Footnote icon="warning-outline" tone="accent">
-            Leave the screen on. This device would not keep it awake, so turn off its auto-lock.
-          </Footnote>
-        ) : (
-          <Footnote icon="phone-portrait-outline">
-            Leave the screen on and the phone charging.
-          </Footnote>
-        )}
-        {areNotificationsDenied && (
-          <Footnote icon="notifications-off-outline">
-            Notifications are off: status shows in the app only.
-          </Footnote>
-        )}
-        <SessionEventList title="This session" session={session} />
-        <SupervisionFootnote />
-      </Screen>
-      {isDimmed && <DimOverlay onPress={reportTouch} />}
+    <View className="flex-1 bg-abyss">
+      <View className="flex-1 opacity-80" onStartShouldSetResponderCapture={observeTouch}>
+        <Screen
+          isDimmed
+          title="Cry monitor"
+          subtitle={
+            elapsedMs < MINUTE_MS ? startText : `${startText} · ${formatDuration(elapsedMs)}`
+          }
+          footer={<SessionControls />}
+        >
+          <StatusPanel status={status} isVisible={isFocused && !isDimmed} />
+          {isWakeLockRefused ? (
+            <Footnote icon="warning-outline" tone="accent">
+              Leave the screen on. This device would not keep it awake, so turn off its auto-lock.
+            </Footnote>
+          ) : (
+            <Footnote icon="phone-portrait-outline">
+              Leave the screen on and the phone charging.
+            </Footnote>
+          )}
+          {areNotificationsDenied && (
+            <Footnote icon="notifications-off-outline">
+              Notifications are off: status shows in the app only.
+            </Footnote>
+          )}
+          <SessionEventList title="This session" session={session} />
+          <SupervisionFootnote />
+        </Screen>
+      </View>
+      {isDimmed && (
+        <DimOverlay status={status} cryCount={session.cries.length} onPress={reportTouch} />
+      )}
     </View>
   );
 }

@@ -5,10 +5,10 @@ import { useAccount } from '../../context/account';
 import { useActiveBaby } from '../../context/activeBaby';
 import { useIsBedtimeRunning } from '../../context/monitor';
 import { Button } from '../../ui/Button';
-import { requestConfirmation } from '../../ui/dialog';
+import { requestChoice, requestConfirmation } from '../../ui/dialog';
 import { useEndBedtime } from '../bedtime/useEndBedtime';
 
-/** Both buttons ask first, because the phone lies unlocked beside the cot all night. */
+/** Both buttons ask first, because the phone lies unlocked beside the crib all night. */
 export function SessionControls(): ReactElement {
   const { monitor } = useAccount();
   const { baby } = useActiveBaby();
@@ -27,13 +27,13 @@ export function SessionControls(): ReactElement {
   }
 
   async function confirmAwake(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+    const choice = await requestChoice({
       title: `Is ${baby.name} awake?`,
       message: 'This ends bedtime and saves the sleep.',
-      confirmLabel: 'Save the sleep',
+      choices: [{ value: 'save', label: 'Save the sleep', variant: 'tinted' }],
       cancelLabel: 'Still asleep',
     });
-    if (isConfirmed) endBedtime();
+    if (choice === 'save') endBedtime();
   }
 
   return (

@@ -24,21 +24,24 @@ export function SessionEventList({ title, session }: SessionEventListProps): Rea
   const { formatTime } = useDateFormatter();
   const entries = listSessionEntries(session);
   return (
-    <RowGroup title={title}>
-      {entries.length === 0 && (
-        <AppText tone="muted" className="pb-3 pt-1">
-          No crying heard
-        </AppText>
-      )}
-      {entries.map((entry) => (
-        <ListRow
-          key={`${entry.kind}-${entry.occurredAt}`}
-          leading={<Badge {...ENTRY_APPEARANCES[entry.kind]} />}
-          title={entry.title}
-          subtitle={entry.detail}
-          detail={formatTime(entry.occurredAt)}
-        />
-      ))}
-    </RowGroup>
+    // The list has no control, so it takes the focus itself to let a keyboard scroll it.
+    <View tabIndex={0}>
+      <RowGroup title={title}>
+        {entries.length === 0 && (
+          <AppText tone="muted" className="pb-3 pt-1">
+            No crying heard
+          </AppText>
+        )}
+        {entries.map((entry) => (
+          <ListRow
+            key={`${entry.kind}-${entry.occurredAt}`}
+            leading={<Badge {...ENTRY_APPEARANCES[entry.kind]} />}
+            title={entry.title}
+            subtitle={entry.detail}
+            detail={formatTime(entry.occurredAt)}
+          />
+        ))}
+      </RowGroup>
+    </View>
   );
 }

@@ -12,7 +12,7 @@ import { SessionEventList } from './SessionEventList';
 
 function Figure({ value, label }: { value: string; label: string }): ReactElement {
   return (
-    <View accessible className="flex-1 items-center">
+    <View accessible className="grow items-center">
       <AppText variant="heading">{value}</AppText>
       <AppText variant="hint" className="text-center">
         {label}
@@ -23,7 +23,7 @@ function Figure({ value, label }: { value: string; label: string }): ReactElemen
 
 export function SessionSummary({ session }: { session: MonitorSession }): ReactElement {
   const { formatTime } = useDateFormatter();
-  const { durationMs, cryCount, lullabyCount, quietCount } = summariseSession(session);
+  const { durationMs, cryCount, lullabyCount, quietAfterwards } = summariseSession(session);
   const endTime = formatTime(session.updatedAt);
 
   return (
@@ -48,15 +48,13 @@ export function SessionSummary({ session }: { session: MonitorSession }): ReactE
           )}
         </View>
         <Divider />
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           <Figure value={String(cryCount)} label={cryCount === 1 ? 'Cry' : 'Cries'} />
           <Figure
             value={String(lullabyCount)}
             label={lullabyCount === 1 ? 'Lullaby' : 'Lullabies'}
           />
-          {cryCount > 0 && (
-            <Figure value={`${quietCount} of ${cryCount}`} label="Quiet afterwards" />
-          )}
+          {cryCount > 0 && <Figure value={quietAfterwards} label="Quiet afterwards" />}
         </View>
       </Card>
       <SessionEventList title="What happened" session={session} />

@@ -1,18 +1,16 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useDateFormatter } from '../../context/dateFormat';
 import { useRoomVerdict } from '../../context/monitor';
 import type { MonitorStatus } from '../../domain/monitor/monitorState';
 import { describeStatus, VERDICT_LABELS } from '../../domain/monitor/statusText';
-import { announceMessage } from '../../ui/announce';
 import { AppText } from '../../ui/AppText';
 
-/** Names `status`, says what the room sounds like while listening, and announces each change. */
+/** Names `status` and, while listening, says what the room sounds like. */
 export function StatusHeadline({ status }: { status: MonitorStatus }): ReactElement {
   const { title, detail } = describeStatus(status, useDateFormatter().formatTime);
   const verdict = useRoomVerdict();
-  useEffect(() => announceMessage(`Cry monitor: ${title}`), [title]);
 
   return (
     <View>

@@ -1,15 +1,17 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { useAccount } from '../../context/account';
+import { useDateFormatter } from '../../context/dateFormat';
 import type { MonitorStatus } from '../../domain/monitor/monitorState';
+import { describeStatus } from '../../domain/monitor/statusText';
+import { announceMessage } from '../../ui/announce';
 import { Button } from '../../ui/Button';
-import { Countdown } from './Countdown';
-import { LevelMeter } from './LevelMeter';
 import { MicrophoneNotice } from './MicrophoneNotice';
 import { STATUS_APPEARANCES } from './statusAppearance';
 import { StatusEmblem } from './StatusEmblem';
 import { StatusHeadline } from './StatusHeadline';
+import { StatusReadout } from './StatusReadout';
 import { useIsShortWindow } from './useIsShortWindow';
 
 interface StatusPanelProps {
@@ -21,16 +23,17 @@ export function StatusPanel({ status, isVisible }: StatusPanelProps): ReactEleme
   const { playback } = useAccount();
   const isShortWindow = useIsShortWindow();
   const { kind } = status;
+  const { title } = describeStatus(status, useDateFormatter().formatTime);
+  useEffect(() => announceMessage(`Cry monitor: ${title}`), [title]);
 
   return (
     <View className="gap-2">
-      <StatusEmblem {...STATUS_APPEARANCES[kind]} size={isShortWindow ? 96 : 184} />
+      {!isShortWindow && <StatusEmblem {...STATUS_APPEARANCES[kind]} size={184} />}
       <StatusHeadline status={status} />
-      <View className="min-h-[100px] justify-center gap-2">
-        {(kind === 'starting' || kind === 'listening' || kind === 'detected') && (
-          <LevelMeter isVisible={isVisible} />
-        )}
-        {'endsAt' in status && status.endsAt !== null && <Countdown endsAt={status.endsAt} />}
+      <View
+        className={`justify-center gap-2 pb-2 ${kind === 'paused' ? 'min-h-0' : 'min-h-[108px]'}`}
+      >
+        <StatusReadout status={status} isVisible={isVisible} />
         {(kind === 'playing' || kind === 'sound') && (
           <Button
             isCompact

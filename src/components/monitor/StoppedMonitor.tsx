@@ -12,7 +12,7 @@ export function StoppedMonitor({ session }: { session: MonitorSession }): ReactE
     <Screen
       title="Monitor stopped"
       subtitle="Here is how it went"
-      footer={<Button variant="filled" label="Done" onPress={monitor.dismissSummary} />}
+      footer={<Button variant="tinted" label="Done" onPress={monitor.dismissSummary} />}
     >
       <SessionSummary session={session} />
     </Screen>

@@ -6,8 +6,8 @@ export interface SessionSummary {
   durationMs: number;
   cryCount: number;
   lullabyCount: number;
-  /** The number of cries after which the room was heard to be quiet. */
-  quietCount: number;
+  /** Whether the room was quiet after the cries: "Yes", "No", "2 of 3" or "Unknown". */
+  quietAfterwards: string;
 }
 
 /** One row of a session's event list. */
@@ -24,7 +24,7 @@ const GAP_CAUSES: Record<GapReason, string> = {
   recorder: 'Voice recorder open',
   interruption: 'Call or another app',
   noInput: 'No microphone input',
-  sound: 'No listening',
+  sound: 'Not listening',
 };
 
 const OUTCOME_SUFFIXES: Record<CryEvent['outcome'], string> = {
@@ -32,6 +32,13 @@ const OUTCOME_SUFFIXES: Record<CryEvent['outcome'], string> = {
   quiet: ' · quiet afterwards',
   criedAgain: ' · cried again',
 };
+
+function describeOutcomes(cries: readonly CryEvent[]): string {
+  if (cries.every((cry) => cry.outcome === 'unknown')) return 'Unknown';
+  const quietCount = cries.filter((cry) => cry.outcome === 'quiet').length;
+  if (quietCount === 0) return 'No';
+  return quietCount === cries.length ? 'Yes' : `${quietCount} of ${cries.length}`;
+}
 
 export function summariseSession({
   startedAt,
@@ -43,7 +50,7 @@ export function summariseSession({
     durationMs: Math.max(updatedAt - startedAt, 0),
     cryCount: triggers,
     lullabyCount: cries.filter((cry) => cry.playedMs !== 0 && !cry.hasPlaybackFailed).length,
-    quietCount: cries.filter((cry) => cry.outcome === 'quiet').length,
+    quietAfterwards: describeOutcomes(cries),
   };
 }
 

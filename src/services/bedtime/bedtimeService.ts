@@ -5,9 +5,11 @@ import {
   isBedtimeRunning,
 } from '../../domain/monitor/bedtime';
 import { MINUTE_MS, SECOND_MS } from '../../domain/time/units';
+import type { Unsubscribe } from '../../ports/subscription';
 import type { BabiesService } from '../babies/babiesService';
 import type { MonitorService } from '../monitor/monitorService';
 import type { PlaybackService } from '../playback/playbackService';
+import type { PlayResult } from '../playback/playbackState';
 import type { SoundLibrary } from '../playback/soundLibrary';
 import type { AccountScope } from '../scope';
 import type { Service } from '../service';
@@ -24,7 +26,7 @@ export interface BedtimeService extends Service {
   store: ReadonlyStore<BedtimeState>;
   setPlayMinutes(playMin: BedtimeState['playMin']): Promise<void>;
   /** Plays the bedtime sound of `babyId` and starts the monitor, if the microphone is allowed. */
-  beginBedtime(babyId: string, sleepEventId: string): Promise<void>;
+  beginBedtime(babyId: string, sleepEventId: string): Promise<PlayResult>;
   /** Stops the sound and the monitor, unless another baby's bedtime still needs them. */
   endBedtime(babyId: string): void;
 }
@@ -49,6 +51,12 @@ export async function openBedtimeService({
     schema: bedtimeStateSchema,
     defaultState: DEFAULT_BEDTIME_STATE,
   });
+  let unsubscribe: Unsubscribe | undefined;
+
+  function stopSoundAndMonitor(): void {
+    monitor.stopSession();
+    void playback.stop();
+  }
 
   function isSiblingAsleep(babyId: string): boolean {
     return babies.store
@@ -65,7 +73,7 @@ export async function openBedtimeService({
     setPlayMinutes: (playMin) => store.update((state) => ({ ...state, playMin })),
     async beginBedtime(babyId, sleepEventId) {
       const endsAt = clock.getTime() + store.getState().playMin * MINUTE_MS;
-      await Promise.all([
+      const [, playResult] = await Promise.all([
         store.update((state) => ({
           ...state,
           sleepEventIds: { ...state.sleepEventIds, [babyId]: sleepEventId },
@@ -78,14 +86,17 @@ export async function openBedtimeService({
         }),
         monitor.startSession(),
       ]);
+      return playResult;
     },
     endBedtime(babyId) {
-      if (isSiblingAsleep(babyId)) return;
-      monitor.stopSession();
-      void playback.stop();
+      if (!isSiblingAsleep(babyId)) stopSoundAndMonitor();
     },
-    // The player and the monitor own every timer and resource.
-    start: () => undefined,
-    dispose: () => undefined,
+    start() {
+      // An account without a baby has no screen from which the monitor could be stopped.
+      unsubscribe = babies.store.subscribe((state) => {
+        if (state.babies.length === 0) stopSoundAndMonitor();
+      });
+    },
+    dispose: () => unsubscribe?.(),
   };
 }

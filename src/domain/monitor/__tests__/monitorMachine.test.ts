@@ -169,7 +169,7 @@ describe('the summary', () => {
     expect(summariseSession(runNight())).toMatchObject({
       cryCount: 2,
       lullabyCount: 2,
-      quietCount: 1,
+      quietAfterwards: '1 of 2',
     });
   });
 
@@ -191,7 +191,7 @@ describe('the summary', () => {
     driver.feedSignal(COOLDOWN_MS + SECOND_MS);
     driver.now += HOUR_MS;
     driver.feedSignal();
-    expect(driver.state.session.cries[0].outcome).toBe('unknown');
+    expect(summariseSession(driver.state.session).quietAfterwards).toBe('Unknown');
   });
 
   it('does not count a lullaby that failed to play', () => {

@@ -81,6 +81,13 @@ it('keeps monitoring for a twin who is still asleep', async () => {
   expect(fixture.getStatus()?.kind).toBe('sound');
 });
 
+it('stops the monitor when the account loses its last baby', async () => {
+  fixture.bedtime.start();
+  await fixture.startListening();
+  fixture.babies.store.setState({ babies: [], activeBabyId: null });
+  expect(fixture.getStatus()).toBeNull();
+});
+
 it('runs, also after a relaunch, only while its own sleep is being timed', async () => {
   await fixture.bedtime.beginBedtime('mina', 'mina-sleep');
   const state = (await openBedtimeService(fixture)).store.getState();
