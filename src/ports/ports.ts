@@ -10,6 +10,7 @@ import type { KeyValueStorage } from './keyValueStorage';
 import type { Microphone } from './microphone';
 import type { Notifier } from './notifier';
 import type { Permission } from './permission';
+import type { Printer } from './printer';
 import type { PushGateway } from './pushGateway';
 import type { SocialTokenProvider } from './socialTokenProvider';
 import type { SoundStore } from './soundStore';
@@ -26,6 +27,7 @@ export interface DevicePorts {
   haptics: Haptics;
   notifier: Notifier;
   textSharing: TextSharing;
+  printer: Printer;
   audioOutput: AudioOutput;
   voiceRecorder: VoiceRecorder;
   microphone: Microphone;

@@ -5,6 +5,8 @@ import { enableScreens } from 'react-native-screens';
 import { HomeScreen } from '../screens/HomeScreen';
 import { MonitorScreen } from '../screens/MonitorScreen';
 import { SoundsScreen } from '../screens/SoundsScreen';
+import { StatisticsScreen } from '../screens/StatisticsScreen';
+import { TimelineScreen } from '../screens/TimelineScreen';
 import { renderInCrashBoundary } from './CrashBoundary';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
@@ -24,8 +26,10 @@ export function TabNavigator(): ReactElement {
       screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Timeline" getComponent={() => TimelineScreen} />
       <Tabs.Screen name="Sounds" getComponent={() => SoundsScreen} />
       <Tabs.Screen name="Monitor" getComponent={() => MonitorScreen} />
+      <Tabs.Screen name="Statistics" getComponent={() => StatisticsScreen} />
     </Tabs.Navigator>
   );
 }

@@ -1,6 +1,8 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FormScrollView } from './FormScrollView';
 
 export interface ScreenLayoutProps extends PropsWithChildren {
   header?: ReactNode;
@@ -41,13 +43,9 @@ export function ScreenLayout({
         <View className={COLUMN_CLASSES}>{header}</View>
         <View className="flex-1">
           {isScrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              indicatorStyle="white"
-              contentContainerClassName="grow"
-            >
-              <View className={`grow gap-3 pb-3 ${COLUMN_CLASSES}`}>{children}</View>
-            </ScrollView>
+            <FormScrollView contentClassName={`grow gap-3 pb-3 ${COLUMN_CLASSES}`}>
+              {children}
+            </FormScrollView>
           ) : (
             <View className={`flex-1 gap-3 ${COLUMN_CLASSES}`}>{children}</View>
           )}

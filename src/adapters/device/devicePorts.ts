@@ -11,6 +11,7 @@ import { getLocale } from './locale';
 import { createMicrophone } from './microphone';
 import { createMicrophonePermission } from './microphonePermission';
 import { createNotifier } from './notifier';
+import { createPrinter } from './printer';
 import { openSystemSettings } from './systemSettings';
 import { createTextSharing } from './textSharing';
 import { createVoiceRecorder } from './voiceRecorder';
@@ -25,6 +26,7 @@ export function createDevicePorts(): DevicePorts {
     haptics: createHaptics(),
     notifier: createNotifier(),
     textSharing: createTextSharing(),
+    printer: createPrinter(),
     audioOutput: createAudioOutput(),
     voiceRecorder: createVoiceRecorder(),
     microphone: createMicrophone(),
