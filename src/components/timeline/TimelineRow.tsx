@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useAuthorNames } from '../../context/activeBaby';
+import { useDisplayFormat } from '../../context/displayFormat';
+import { getEventKind } from '../../domain/events/eventKinds';
+import type { TimelineEntry } from '../../domain/timeline/dayTimeline';
+import { describeEntry } from '../../domain/timeline/entryText';
+import { AppText } from '../../ui/AppText';
+import { Touchable } from '../../ui/Touchable';
+import { EventBadge } from '../events/EventBadge';
+
+interface TimelineRowProps {
+  entry: TimelineEntry;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+/** Each row draws its own slice of the card, because a virtualised list has no common parent. */
+export const TimelineRow = memo(function TimelineRow({
+  entry,
+  isFirst,
+  isLast,
+}: TimelineRowProps): ReactElement {
+  const navigation = useNavigation();
+  const getAuthorName = useAuthorNames();
+  const { title, time, details } = describeEntry(entry, useDisplayFormat());
+  const { event } = entry;
+
+  return (
+    <View
+      className={`border-x border-line bg-card px-4 ${isFirst ? 'rounded-t-card border-t' : ''} ${isLast ? 'rounded-b-card border-b' : ''}`}
+    >
+      <Touchable
+        testID="timeline-row"
+        onPress={() => navigation.navigate('EventEditor', { eventId: event.id })}
+        className={`flex-row items-center gap-3 border-line py-2.5 ${isLast ? '' : 'border-b'}`}
+      >
+        <EventBadge kind={getEventKind(event)} size={36} />
+        <View className="flex-1">
+          <AppText variant="label">{title}</AppText>
+          {details !== '' && <AppText variant="hint">{details}</AppText>}
+          {event.note !== null && (
+            <AppText variant="hint" tone="ink" numberOfLines={3}>
+              {event.note}
+            </AppText>
+          )}
+          {entry.overlapsOtherSleep && (
+            <AppText variant="hint" tone="accent">
+              Overlaps another sleep, counted once
+            </AppText>
+          )}
+        </View>
+        <View className="max-w-[36%] items-end">
+          <AppText variant="small">{time}</AppText>
+          <AppText variant="hint" numberOfLines={1}>
+            by {getAuthorName(event.createdBy)}
+          </AppText>
+        </View>
+      </Touchable>
+    </View>
+  );
+});

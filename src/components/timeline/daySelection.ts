@@ -1,0 +1,7 @@
+import type { DayKey } from '../../domain/time/calendarDay';
+
+export interface DaySelection {
+  selectedDay: DayKey;
+  today: DayKey;
+  onSelect: (day: DayKey) => void;
+}

@@ -1,0 +1,16 @@
+import type { DayKey } from '../time/calendarDay';
+import type { DateFormatter } from '../time/dateFormatter';
+import { WEEK_DAY_COUNT } from './periodStatistics';
+
+/** Labels each of `days`, which end today: weekdays for a week, or else every seventh date. */
+export function listDayLabels(
+  days: readonly { day: DayKey }[],
+  { formatDay }: DateFormatter,
+): (string | undefined)[] {
+  return days.map(({ day }, index) => {
+    const daysAgo = days.length - 1 - index;
+    if (daysAgo === 0) return 'Today';
+    if (days.length <= WEEK_DAY_COUNT) return formatDay(day, 'weekday');
+    return daysAgo % WEEK_DAY_COUNT === 0 ? formatDay(day, 'short') : undefined;
+  });
+}

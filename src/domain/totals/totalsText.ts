@@ -1,0 +1,63 @@
+import { formatCount } from '../text/plural';
+import { type DayKey, getDayInterval } from '../time/calendarDay';
+import type { DateFormatter } from '../time/dateFormatter';
+import { formatDuration } from '../time/duration';
+import { MINUTE_MS } from '../time/units';
+import { formatVolume, type VolumeUnit } from '../units/volume';
+import { type DayTotals, getDaytime } from './dayTotals';
+import { joinDetails } from './displayFormat';
+
+export function describeFeeds({ feedCount, bottleMl }: DayTotals, unit: VolumeUnit): string {
+  return joinDetails([
+    formatCount(feedCount, 'feed'),
+    bottleMl > 0 && formatVolume(bottleMl, unit),
+  ]);
+}
+
+export function describeNursing({ nursingMs }: DayTotals): string {
+  return `${formatDuration(nursingMs)} nursing`;
+}
+
+export function describePumping({ pumpingMl }: DayTotals, unit: VolumeUnit): string {
+  return `${formatVolume(pumpingMl, unit)} pumped`;
+}
+
+function floorToMinute(durationMs: number): number {
+  return durationMs - (durationMs % MINUTE_MS);
+}
+
+export function describeSleep({ sleepMs, nightSleepMs }: DayTotals): string {
+  // The day's part is the remainder after rounding, so that the three figures shown add up.
+  const totalMs = floorToMinute(sleepMs);
+  const nightMs = floorToMinute(nightSleepMs);
+  return joinDetails([
+    `${formatDuration(sleepMs)} sleep`,
+    totalMs > 0 && `night ${formatDuration(nightMs)}`,
+    totalMs > 0 && `day ${formatDuration(totalMs - nightMs)}`,
+  ]);
+}
+
+export function describeNight(day: DayKey, { formatTime }: DateFormatter): string {
+  const daytime = getDaytime(getDayInterval(day));
+  return `Night is ${formatTime(daytime.endAt)} to ${formatTime(daytime.startAt)}.`;
+}
+
+export function describeDiapers({ diaperCount, diaperCountByKind }: DayTotals): string {
+  return joinDetails([
+    formatCount(diaperCount, 'diaper'),
+    ...Object.entries(diaperCountByKind).map(([kind, count]) => count > 0 && `${count} ${kind}`),
+  ]);
+}
+
+export function describeRhythm(
+  { sleepIntervals, feedStarts }: DayTotals,
+  { formatTime }: DateFormatter,
+): string {
+  const sleepTimes = sleepIntervals.map(
+    ({ startAt, endAt }) => `${formatTime(startAt)} to ${formatTime(endAt)}`,
+  );
+  return [
+    sleepTimes.length > 0 ? `Slept ${sleepTimes.join(', ')}` : 'No sleep logged',
+    feedStarts.length > 0 ? `Fed at ${feedStarts.map(formatTime).join(', ')}` : 'No feeds logged',
+  ].join('\n');
+}
