@@ -15,7 +15,9 @@ import { EmptyState } from '../ui/EmptyState';
 
 type EditorParams = ReactNavigation.RootParamList['EventEditor'];
 
-function EditorSession({ params }: { params: EditorParams }): ReactElement {
+export function EventEditorScreen({
+  route: { params },
+}: StaticScreenProps<EditorParams>): ReactElement {
   const { clock, createId } = usePorts();
   const { eventLog, stopwatch } = useActiveBaby().services;
 
@@ -42,12 +44,4 @@ function EditorSession({ params }: { params: EditorParams }): ReactElement {
       />
     </Screen>
   );
-}
-
-export function EventEditorScreen({
-  route: { params },
-}: StaticScreenProps<EditorParams>): ReactElement {
-  const { baby } = useActiveBaby();
-  // A tapped notification can point an open editor at another baby or kind.
-  return <EditorSession key={JSON.stringify([baby.id, params])} params={params} />;
 }

@@ -53,24 +53,21 @@ export function EventForm({ source }: { source: EditorSource }): ReactElement {
         source.createdBy === null ? baby.name : `Logged by ${getAuthorName(source.createdBy)}`
       }
       actions={
-        stopwatch ? (
+        editor.isSaved && (
           <IconButton
             icon="trash-outline"
-            label="Discard"
-            onPress={() => void actions.discardStopwatch()}
+            label="Delete"
+            onPress={() => void actions.deleteEvent()}
           />
-        ) : (
-          editor.isSaved && (
-            <IconButton
-              icon="trash-outline"
-              label="Delete"
-              onPress={() => void actions.deleteEvent()}
-            />
-          )
         )
       }
       footer={
-        <EditorFooter editor={editor} timing={timing} onSave={() => void actions.saveEvent()} />
+        <EditorFooter
+          editor={editor}
+          timing={timing}
+          onSave={() => void actions.saveEvent()}
+          onDiscard={() => void actions.discardStopwatch()}
+        />
       }
     >
       {stopwatch && <ForgottenNotice stopwatch={stopwatch} timing={timing} />}

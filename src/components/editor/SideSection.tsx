@@ -20,6 +20,7 @@ export function SideSection({
   const { field } = useController({ control: form.control, name: 'breastSide' });
   // A nursing stopwatch records the sides by itself.
   if (stopwatch?.kind === 'nursing') return null;
+  const hasSideButtons = source.stopwatchKind === 'nursing' && !timing.hasPickedEnd;
   const durationMs = getActiveDuration({ ...timing, pauses: source.content.pauses });
   const { leftMs, rightMs } = getEditedSides(source.content, field.value, durationMs);
 
@@ -27,7 +28,7 @@ export function SideSection({
     <Card className="gap-2">
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <AppText variant="small" tone="muted" aria-hidden>
-          Side
+          {hasSideButtons ? 'Side, if you save without timing' : 'Side'}
         </AppText>
         {(leftMs !== null || rightMs !== null) && (
           <AppText variant="hint">

@@ -7,6 +7,7 @@ import { suggestEnd } from '../../domain/editor/pickedTime';
 import { getActiveDuration } from '../../domain/events/careEvent';
 import { isTimedKind } from '../../domain/events/eventKinds';
 import { getStopwatchContent } from '../../domain/stopwatch/stopwatchContent';
+import { AppText } from '../../ui/AppText';
 import { IconButton } from '../../ui/Button';
 import { Card, Divider } from '../../ui/Card';
 import { DateTimeRow } from '../common/DateTimeRow';
@@ -95,6 +96,11 @@ export function TimesSection({ editor, timing }: SectionProps): ReactElement {
       />
       {!isSaved && !mayStartInFuture && (
         <StartShiftChips startAt={timing.startAt} onChange={timing.changeStart} />
+      )}
+      {mayStartInFuture && (
+        <AppText variant="hint" className="pb-3">
+          An appointment with a later date shows on Home as upcoming.
+        </AppText>
       )}
       {hasEnd && (
         <>

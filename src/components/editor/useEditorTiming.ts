@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 
 import { useStopwatchService } from '../../context/stopwatch';
 import { EDITOR_LAYOUTS } from '../../domain/editor/editorLayouts';
-import { resolvePickedEnd, resolvePickedTime } from '../../domain/editor/pickedTime';
+import { floorToMinute, resolvePickedEnd, resolvePickedTime } from '../../domain/editor/pickedTime';
 import { findStopwatchStartError } from '../../domain/editor/timeRules';
 import type { NursingSide } from '../../domain/events/careEvent';
 import { getStoredSpan, type Stopwatch } from '../../domain/stopwatch/stopwatch';
@@ -31,6 +31,7 @@ export interface EditorTiming {
 /** Joins the form's times with those of the stopwatch. */
 export function useEditorTiming({
   source,
+  isSaved,
   stopwatch,
   form,
   getContext,
@@ -53,7 +54,8 @@ export function useEditorTiming({
 
   function changeStart(nextStartAt: number): void {
     if (!stopwatch) {
-      start.field.onChange(nextStartAt);
+      // Without seconds, the duration of a new event matches the times that its rows show.
+      start.field.onChange(isSaved ? nextStartAt : floorToMinute(nextStartAt));
       validateTimes();
       return;
     }
@@ -79,19 +81,20 @@ export function useEditorTiming({
     changeEnd(resolvePickedEnd({ pickedAt, shownAt, now: getContext().now }, startAt));
   }
 
-  function resetTimes(): void {
+  function resetTimedFields(): void {
     form.resetField('startAt');
     form.resetField('endAt');
+    if (source.kind === 'nursing') form.resetField('breastSide');
   }
 
   function runStopwatch(side?: NursingSide): void {
     if (stopwatch) {
       resumeTiming(side);
-      resetTimes();
+      resetTimedFields();
     } else if (source.stopwatchKind) {
       const options = { side, startAt: startAt === source.content.startAt ? undefined : startAt };
       void startStopwatch(source.stopwatchKind, options).then(
-        (isRunning) => isRunning && resetTimes(),
+        (isRunning) => isRunning && resetTimedFields(),
       );
     }
   }

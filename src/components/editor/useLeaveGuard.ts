@@ -10,7 +10,9 @@ export function useLeaveGuard({ form, stopwatch }: EventEditor): () => void {
 
   async function confirmLeaving(): Promise<boolean> {
     if (!stopwatch) return confirmDiscardingChanges();
-    const isOnlyNoteChanged = Object.keys(dirtyFields).every((field) => field === 'note');
+    const isOnlyNoteChanged = Object.entries(dirtyFields).every(
+      ([field, isChanged]) => field === 'note' || !isChanged,
+    );
     if (!isOnlyNoteChanged || !(await form.trigger('note'))) {
       return confirmDiscardingChanges('The stopwatch is kept, but not what you entered here.');
     }

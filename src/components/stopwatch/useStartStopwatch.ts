@@ -11,17 +11,12 @@ import { requestChoice } from '../../ui/dialog';
 import { showToast } from '../../ui/toast';
 import { useFinishStopwatch } from './useFinishStopwatch';
 
-function requestReplacement(
-  current: Stopwatch,
-  nextKind: TimedKind,
-  now: number,
-): Promise<'save' | 'discard' | null> {
+function requestReplacement(current: Stopwatch, now: number): Promise<'save' | 'discard' | null> {
   const currentName = EVENT_KIND_LABELS[current.kind].toLowerCase();
-  const nextName = EVENT_KIND_LABELS[nextKind].toLowerCase();
   const duration = formatDuration(getElapsedMs(current, now));
   return requestChoice({
     title: `Save ${currentName} first?`,
-    message: `The ${currentName} stopwatch is at ${duration}. It has to end before ${nextName} starts.`,
+    message: `The ${currentName} stopwatch is at ${duration}. Only one can run at a time.`,
     choices: [
       { value: 'save', label: `Save ${currentName}`, variant: 'filled' },
       { value: 'discard', label: `Discard ${currentName}`, variant: 'danger' },
@@ -44,7 +39,7 @@ export function useStartStopwatch(): (
   return useCallback(
     async (kind, options) => {
       async function endCurrent(current: Stopwatch): Promise<boolean> {
-        const choice = await requestReplacement(current, kind, clock.getTime());
+        const choice = await requestReplacement(current, clock.getTime());
         if (choice === 'save') return finishStopwatch();
         if (choice === 'discard') await service.discardTiming();
         return choice !== null;

@@ -7,6 +7,7 @@ interface EditorLayout {
   /** From top to bottom. */
   sections: readonly EditorSection[];
   notePlaceholder?: string;
+  offersRecentNotes?: boolean;
   /** At least one of `fields` must be filled in; `message` appears beside the first. */
   required?: { fields: readonly EditorTextField[]; message: string };
   mayStartInFuture?: boolean;
@@ -30,8 +31,12 @@ export const EDITOR_LAYOUTS: Record<EventKind, EditorLayout> = {
     required: { fields: ['medicineName'], message: 'Enter the name of the medicine.' },
   },
   pumping: { sections: ['amount', 'times', 'side', 'note'] },
-  weaning: { ...BASIC_LAYOUT, notePlaceholder: 'What was served, and how did it go?' },
-  snack: { ...BASIC_LAYOUT, notePlaceholder: 'What was the snack?' },
+  weaning: {
+    ...BASIC_LAYOUT,
+    notePlaceholder: 'What was served, and how did it go?',
+    offersRecentNotes: true,
+  },
+  snack: { ...BASIC_LAYOUT, notePlaceholder: 'What was the snack?', offersRecentNotes: true },
   tummyTime: BASIC_LAYOUT,
   play: BASIC_LAYOUT,
   bath: BASIC_LAYOUT,

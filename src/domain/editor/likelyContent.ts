@@ -6,6 +6,7 @@ import { type EventKind, getEventKind, getEventType } from '../events/eventKinds
 import { findLastNursingSide, getOtherSide } from '../stopwatch/nursingSides';
 import { type DayKey, getDayStart } from '../time/calendarDay';
 import { hasSection } from './editorLayouts';
+import { floorToMinute } from './pickedTime';
 
 export interface NewEventRequest {
   kind: EventKind;
@@ -17,7 +18,7 @@ export interface NewEventRequest {
 /** Returns the current time of day on `day`. */
 function getLikelyStart(day: DayKey | undefined, now: number): number {
   const dayOffset = day === undefined ? 0 : differenceInCalendarDays(getDayStart(day), now);
-  return addDays(now, dayOffset).getTime();
+  return dayOffset === 0 ? now : floorToMinute(addDays(now, dayOffset).getTime());
 }
 
 function getLikelySide(sameKindEvents: readonly EventContent[]): BreastSide {

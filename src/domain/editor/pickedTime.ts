@@ -3,7 +3,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 
 import { HOUR_MS, MINUTE_MS } from '../time/units';
 
-/** A time that is off by less is a slip to report, not a time on the neighbouring day. */
+/** A smaller gap is treated as an input error, not as a time on the adjacent day. */
 const MIN_DAY_CHANGE_GAP_MS = 6 * HOUR_MS;
 
 interface TimePick {
@@ -11,6 +11,10 @@ interface TimePick {
   /** The instant on which the picker opened. */
   shownAt: number;
   now: number;
+}
+
+export function floorToMinute(instant: number): number {
+  return instant - (instant % MINUTE_MS);
 }
 
 function toWallClockMinute(instant: number): number {
@@ -45,5 +49,5 @@ export function resolvePickedEnd(pick: TimePick, startAt: number): number {
 /** Returns the instant on which the picker opens for an event that has no end yet. */
 export function suggestEnd(startAt: number, now: number): number {
   const isRecent = isSameDay(startAt, now) || now - startAt < 12 * HOUR_MS;
-  return isRecent ? now : startAt;
+  return floorToMinute(isRecent ? now : startAt);
 }

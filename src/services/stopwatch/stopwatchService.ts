@@ -29,7 +29,7 @@ export interface TimingOptions {
   side?: NursingSide;
 }
 
-/** Deletes the saved event and brings its stopwatch back, unless another has been started. */
+/** Deletes the saved event and restores its stopwatch, replacing one that was started since. */
 export type UndoSave = () => Promise<void>;
 
 export type FinishResult =
@@ -93,9 +93,7 @@ export async function openStopwatchService(
     await eventLog.saveEvent(stopwatch.eventId, content);
     await clearStopwatch(stopwatch);
     return async () => {
-      await store.update(
-        (current) => current ?? { ...stopwatch, note: content.note, eventId: createId() },
-      );
+      await store.update(() => ({ ...stopwatch, note: content.note, eventId: createId() }));
       await eventLog.deleteEvent(stopwatch.eventId);
     };
   }

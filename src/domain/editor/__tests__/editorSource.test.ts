@@ -7,6 +7,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../time/units';
 import { createNewEventSource, createSavedEventSource } from '../editorSource';
 import type { NewEventRequest } from '../likelyContent';
 import { findPossibleDuplicate } from '../possibleDuplicate';
+import { listRecentNotes } from '../recentNotes';
 import { NOW } from './submitForm';
 
 const TODAY = toDayKey(NOW);
@@ -40,6 +41,18 @@ describe('likely values', () => {
   test('nursing alternates sides', () => {
     const events = [buildEvent({ type: 'breastMilk', startAt: NOW - HOUR_MS, breastSide: 'left' })];
     expect(openNewEvent({ kind: 'nursing' }, events).content.breastSide).toBe('right');
+  });
+
+  test('recent short snack notes are offered once each, newest first', () => {
+    const notes = [
+      'Pear',
+      'Rice cake',
+      'Pear',
+      'Refused everything and fell asleep in the chair',
+      null,
+    ];
+    const events = notes.map((note) => buildEvent({ type: 'snack', startAt: NOW, note }));
+    expect(listRecentNotes(events, 'snack')).toEqual(['Pear', 'Rice cake']);
   });
 
   test('a dose is never filled in', () => {

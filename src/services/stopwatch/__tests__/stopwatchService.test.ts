@@ -1,6 +1,9 @@
 import { flushPromises } from '../../../../test/support/fakeDevice';
+import { runInTimeZone } from '../../../../test/support/timeZone';
 import { getActiveDuration } from '../../../domain/events/careEvent';
 import type { TimedKind } from '../../../domain/events/eventKinds';
+import { formatStopwatchCaption } from '../../../domain/stopwatch/stopwatchCaption';
+import { createDateFormatter } from '../../../domain/time/dateFormatter';
 import { MINUTE_MS, SECOND_MS } from '../../../domain/time/units';
 import { openTestDevice, START_AT } from './openTestDevice';
 
@@ -121,6 +124,14 @@ describe('finishing', () => {
   });
 });
 
+test('undo after switching stopwatches restores the first one', async () => {
+  const device = await runStopwatch('nursing', 12);
+  const result = await device.service.finishTiming();
+  await device.service.startTiming('sleep');
+  if (result.status === 'saved') await result.undo();
+  expect(device.service.store.getState()).toMatchObject({ kind: 'nursing', state: 'running' });
+});
+
 describe('faults', () => {
   test('a running stopwatch counts the time while the app is closed', async () => {
     const device = await runStopwatch('sleep', 0);
@@ -153,6 +164,26 @@ describe('faults', () => {
     await expect(device.service.pauseTiming()).rejects.toThrow();
     expect(device.service.store.getState()?.state).toBe('running');
   });
+
+  test.each([
+    ['Asia/Seoul', 'Sleep since 21:00'],
+    ['America/New_York', 'Sleep since 07:00'],
+  ])(
+    'a change of zone to %s moves the shown start and not the elapsed time',
+    async (timeZone, expectedCaption) => {
+      const device = await openTestDevice();
+      device.clock.setTime(Date.UTC(2026, 0, 7, 12));
+      await device.service.startTiming('sleep');
+      await device.restartApp(30);
+      const stopwatch = device.service.store.getState();
+      runInTimeZone(timeZone, () => {
+        expect(
+          stopwatch && formatStopwatchCaption(stopwatch, createDateFormatter(device.getLocale())),
+        ).toBe(expectedCaption);
+        expect(device.getElapsedMs()).toBe(30 * MINUTE_MS);
+      });
+    },
+  );
 
   test('a clock set back in the foreground keeps the elapsed time', async () => {
     const device = await runStopwatch('sleep', 0);
