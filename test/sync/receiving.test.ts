@@ -34,6 +34,16 @@ describe('a new device', () => {
     expect(device.listNotes()).toHaveLength(3);
   });
 
+  test('finishes its first sync on a slow link without resetting it', async () => {
+    family = createTestFamily({ getLatencyMs: () => 2 * SECOND_MS });
+    family.database.commit(buildHistory(3, HOUR_MS));
+    const device = await family.addDevice();
+    const resetConnection = jest.spyOn(device.client.events, 'resetConnection');
+    await family.clock.advance(MINUTE_MS);
+    expect(device.listNotes()).toHaveLength(3);
+    expect(resetConnection).not.toHaveBeenCalled();
+  });
+
   test('resumes an interrupted download where it stopped', async () => {
     family = createTestFamily({ getLatencyMs: () => 50 });
     family.database.commit(buildHistory(2000, HOUR_MS));
@@ -130,13 +140,13 @@ describe('a relaunch with 7,000 events and nothing new reads under 30 documents'
   });
 
   test('when this device has just imported them', async () => {
+    family = createTestFamily({ getLatencyMs: () => 10 });
     const device = await family.addDevice();
     const records = events.map(({ id, startAt }) => ({
       id,
       content: buildMemo('Imported', { startAt }),
     }));
-    await family.waitFor(device.log.importEvents(records));
-    await family.clock.advance(0);
+    await family.waitFor(device.log.importEvents(records), 5 * SECOND_MS);
     expect(family.listServerEvents()).toHaveLength(7000);
     expect(await countRelaunchReads(device)).toBeLessThan(20);
   });
@@ -211,7 +221,7 @@ describe('confirmUpToDate', () => {
 
   test('resolves to false offline', async () => {
     const device = await family.addDevice();
-    device.setLink('down', { isReported: false, isSilent: true });
+    device.setLink('down');
     expect(await family.waitFor(device.log.confirmUpToDate(), MINUTE_MS)).toBe(false);
   });
 });

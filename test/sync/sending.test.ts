@@ -103,6 +103,16 @@ describe('a cut link', () => {
     expect(mom.getStatus()).toMatchObject({ connection: 'offline', pendingEditCount: 1 });
   });
 
+  test('a call that hangs in an outage is repeated on reconnecting', async () => {
+    await mom.save('a', buildMemo('Original'));
+    dad.setLink('down');
+    jest.spyOn(dad.client.events, 'applyEdit').mockReturnValueOnce(new Promise(() => {}));
+    await dad.save('a', buildMemo('Corrected'));
+    await family.clock.advance(5 * SECOND_MS);
+    await dad.reconnect();
+    expect(mom.listNotes()).toEqual(['Corrected']);
+  });
+
   test('returning to the foreground reconnects at once', async () => {
     dad.setLink('down', { isReported: false, isSilent: true });
     await mom.save('a', buildMemo('Meanwhile'));

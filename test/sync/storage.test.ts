@@ -172,6 +172,13 @@ describe('with a year of events and a small cache', () => {
       expect(await family.waitFor(device.log.fetchAllEvents())).toEqual([birthWeight, ...history]);
     });
 
+    test('is exported whole although one request fails', async () => {
+      jest
+        .spyOn(device.client.events, 'fetchHistory')
+        .mockRejectedValueOnce(new Error('unavailable'));
+      expect(await family.waitFor(device.log.fetchAllEvents())).toHaveLength(731);
+    });
+
     test('makes an export fail offline', async () => {
       await restartOffline();
       await expect(family.waitFor(device.log.fetchAllEvents(), MINUTE_MS)).rejects.toThrow(
@@ -254,12 +261,13 @@ describe('twins', () => {
     const first = await family.addDevice({ userId: 'mom', babyId: 'first', cacheBudget });
     const addBaby = (babyId: string) =>
       family.addDevice({ userId: 'mom', babyId, cacheBudget, disk: first.disk });
-    return { family, disk: first.disk, addBaby };
+    return { first, disk: first.disk, addBaby };
   }
 
   test('share one cache cap', async () => {
-    const { disk, addBaby } = await addTwins();
+    const { first, disk, addBaby } = await addTwins();
     await addBaby('second');
+    await first.save('a', buildMemo('Any write trims the cache'));
     expect(disk.getSize()).toBeLessThan(34_000);
   });
 

@@ -35,15 +35,17 @@ export function SyncStatusLine(): ReactElement | null {
   const { eventLog } = useActiveBaby().services;
   const status = useSyncStatus();
   const { connection, refusedEdits, wasImportInterrupted } = status;
+  const isOffline = connection === 'offline';
   const summary = describeSyncStatus(status);
   if (summary === null && refusedEdits.length === 0 && !wasImportInterrupted) return null;
 
   return (
     <View className="gap-2">
       {summary !== null && (
-        <View role="status" aria-live="polite" className="flex-row items-center gap-2 px-1">
+        // An upload's count changes too often to be announced.
+        <View aria-live={isOffline ? 'polite' : 'off'} className="flex-row items-center gap-2 px-1">
           <Icon
-            name={connection === 'offline' ? 'cloud-offline-outline' : 'cloud-upload-outline'}
+            name={isOffline ? 'cloud-offline-outline' : 'cloud-upload-outline'}
             size={16}
             tone="muted"
           />

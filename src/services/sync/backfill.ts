@@ -6,6 +6,8 @@ import type { Replica } from './replica';
 import { startRetryLoop } from './retryLoop';
 import { getRecentStart, PAGE_SIZE } from './syncContext';
 
+/** The client decodes a page in one task, so a larger one would delay taps. */
+const BACKGROUND_PAGE_SIZE = 50;
 const OLDEST_PAGE_SIZE = 10;
 
 async function fetchFirstEvents(replica: Replica, after: Cursor): Promise<CareEvent[]> {
@@ -27,8 +29,9 @@ async function downloadPinnedEvents(replica: Replica): Promise<void> {
 }
 
 async function downloadHistoryPage({ cache, server, babyId }: Replica): Promise<void> {
-  const after = cache.getProgress().historyCursor;
-  const page = await server.fetchHistory({ babyId, after, minStartAt: 0, limit: PAGE_SIZE });
+  const { historyCursor: after, hasRecentEvents } = cache.getProgress();
+  const limit = hasRecentEvents ? BACKGROUND_PAGE_SIZE : PAGE_SIZE;
+  const page = await server.fetchHistory({ babyId, after, minStartAt: 0, limit });
   // A reload, an eviction or a damaged chunk can move the cursor during the request.
   if (cache.getProgress().historyCursor !== after) return;
   cache.merge(page, { historyCursor: getHistoryCursor(page) });

@@ -17,9 +17,16 @@ import { PAGE_SIZE } from './syncContext';
  * Replaces the copy with the newest page of events; the backfill adds the rest. The checkpoint is
  * taken first, so a write that the pages miss comes after it or changes its digest.
  */
-async function reloadCopy({ cache, server, clock, babyId }: Replica): Promise<Checkpoint> {
+async function reloadCopy({
+  cache,
+  server,
+  connection,
+  clock,
+  babyId,
+}: Replica): Promise<Checkpoint> {
   const discardOldCopy = cache.beginReload();
   const maxSyncedAt = await server.fetchLatestSyncedAt(babyId);
+  connection.reportProgress();
   const verifiedUntil = Math.max(maxSyncedAt - OVERLAP_MICROSECONDS, 0);
   const checkpoint: Checkpoint = {
     cursor: { value: maxSyncedAt, eventId: null },
@@ -38,6 +45,7 @@ async function reloadCopy({ cache, server, clock, babyId }: Replica): Promise<Ch
   });
   cache.merge(page, { checkpoint, historyCursor: getHistoryCursor(page), hasPinnedEvents: false });
   discardOldCopy();
+  connection.reportProgress();
   return checkpoint;
 }
 
@@ -54,15 +62,16 @@ export function startChangeFeed(replica: Replica): Unsubscribe {
 
   /** Resolves when the page is full, or when the checkpoint expired while the app was suspended. */
   function watchPage(activeTracker: ChangeTracker): Promise<void> {
+    const after = activeTracker.getCursor();
     return new Promise<void>((resolve, reject) => {
       stopListener = server.watchChanges(
-        { babyId, after: activeTracker.getCursor(), limit: PAGE_SIZE },
+        { babyId, after, limit: PAGE_SIZE },
         {
           onChanges(changes, isPageFull) {
             if (!findValidCheckpoint()) return resolve();
             activeTracker.receiveSnapshot(changes, isPageFull);
             connection.reportConfirmed();
-            if (isPageFull && changes.length > 0) resolve();
+            if (isPageFull && activeTracker.getCursor() !== after) resolve();
           },
           onInterrupted: connection.reportInterrupted,
           onError(error) {

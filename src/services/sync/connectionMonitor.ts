@@ -13,6 +13,8 @@ const OFFLINE_DELAY_MS = 6 * SECOND_MS;
 const RESET_INTERVAL_MS = 9 * SECOND_MS;
 /** Keeps the logs of several babies from resetting their shared connection in turn. */
 const MIN_RESET_GAP_MS = RESET_INTERVAL_MS - SECOND_MS;
+/** A request that is older than this when the connection returns was sent into the outage. */
+const MAX_REQUEST_AGE_MS = 2 * SECOND_MS;
 
 /** Tracks whether the server is reachable, and keeps the client's reconnect backoff short. */
 export interface ConnectionMonitor {
@@ -21,8 +23,12 @@ export interface ConnectionMonitor {
   reconnectCount: ReadonlyStore<number>;
   reportConfirmed(): void;
   reportInterrupted(): void;
+  /** Reports a response during a first sync, so that a slow link is not taken for an outage. */
+  reportProgress(): void;
   /** Resets the connection while `write` is pending, at doubling intervals to spare a slow link. */
   watchWrite<Result>(write: Promise<Result>): Promise<Result>;
+  /** Rejects as soon as an outage ends, instead of waiting for `request` to time out. */
+  watchRequest<Result>(request: Promise<Result>): Promise<Result>;
   start(): Unsubscribe;
 }
 
@@ -55,7 +61,7 @@ export function createConnectionMonitor(context: SyncContext): ConnectionMonitor
   }
 
   function reportInterrupted(): void {
-    if (cancelOutageTimers) return;
+    if (cancelOutageTimers || isDisposed()) return;
     cancelOutageTimers = combineCleanups([
       clock.setTimer(() => state.setState('offline'), OFFLINE_DELAY_MS),
       scheduleResets(1),
@@ -63,9 +69,24 @@ export function createConnectionMonitor(context: SyncContext): ConnectionMonitor
     if (state.getState() === 'online') state.setState('connecting');
   }
 
-  function reconnect(): void {
+  function restartOutageTimers(): void {
     stopOutageTimers();
     reportInterrupted();
+  }
+
+  function watchRequest<Result>(request: Promise<Result>): Promise<Result> {
+    const sentAt = clock.getTime();
+    return new Promise((resolve, reject) => {
+      const unsubscribe = state.subscribe((_, previous) => {
+        if (previous !== 'offline' || clock.getTime() - sentAt <= MAX_REQUEST_AGE_MS) return;
+        reject(new Error('The request was sent during an outage'));
+      });
+      void request.then(resolve, reject).finally(unsubscribe);
+    });
+  }
+
+  function reconnect(): void {
+    restartOutageTimers();
     resetConnection(0);
     reconnectCount.setState((count) => count + 1);
   }
@@ -82,6 +103,7 @@ export function createConnectionMonitor(context: SyncContext): ConnectionMonitor
     state,
     reconnectCount,
     reportInterrupted,
+    reportProgress: restartOutageTimers,
     reportConfirmed() {
       stopOutageTimers();
       if (state.getState() === 'online') return;
@@ -89,6 +111,7 @@ export function createConnectionMonitor(context: SyncContext): ConnectionMonitor
       reconnectCount.setState((count) => count + 1);
     },
     watchWrite: (write) => write.finally(scheduleResets(2)),
+    watchRequest,
     start() {
       reportInterrupted();
       return combineCleanups([

@@ -5,6 +5,7 @@ import { clampValue } from '../../domain/math/clamp';
 import { RefusalError } from '../../domain/server/refusal';
 import { SECOND_MS } from '../../domain/time/units';
 import type { Edit } from '../../ports/eventServer';
+import type { ConnectionMonitor } from './connectionMonitor';
 import type { EventCache } from './eventCache';
 import type { RefusedEdit } from './eventLog';
 import type { SyncContext } from './syncContext';
@@ -23,6 +24,7 @@ export interface EditSubmitter {
 export function createEditSubmitter(
   { server, clock }: SyncContext,
   cache: EventCache,
+  connection: ConnectionMonitor,
 ): EditSubmitter {
   // Not stored: it would be wrong, undetectably, once the user has corrected the clock.
   let clockOffsetMs = 0;
@@ -31,7 +33,7 @@ export function createEditSubmitter(
     async submitEdit(edit) {
       const sentAt = clock.getTime();
       try {
-        const result = await server.applyEdit(edit);
+        const result = await connection.watchRequest(server.applyEdit(edit));
         if (Math.abs(clock.getTime() - sentAt) <= MAX_ROUND_TRIP_MS) {
           clockOffsetMs = result.serverTime - clock.getTime();
         }

@@ -21,8 +21,8 @@ function createEdit(
     opId: createId(),
   });
   // An edit of a record that is only in the import outbox overtakes it, and so must create it.
-  const isOnServerFirst = cache.findEvent(event.id) ?? queue.findEvent(event.id);
-  return { operation: isOnServerFirst ? 'update' : 'create', event };
+  const predecessor = cache.findEvent(event.id) ?? queue.findEvent(event.id);
+  return { operation: predecessor ? 'update' : 'create', event };
 }
 
 export function saveEvent(replica: Replica, eventId: string, content: EventContent): Promise<void> {

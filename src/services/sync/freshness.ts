@@ -12,6 +12,8 @@ import { startRetryLoop } from './retryLoop';
 import { combineCleanups, subscribeToAll } from './subscriptions';
 
 const CONFIRMATION_TIMEOUT_MS = 8 * SECOND_MS;
+const EXPORT_PAGE_SIZE = 500;
+const MAX_PAGE_ATTEMPTS = 3;
 
 /** Asks the server for its latest change, and waits until the change feed has reached it. */
 export function confirmUpToDate(replica: Replica): Promise<boolean> {
@@ -44,19 +46,32 @@ export function confirmUpToDate(replica: Replica): Promise<boolean> {
   });
 }
 
+async function requireUpToDate(replica: Replica): Promise<void> {
+  if (await confirmUpToDate(replica)) return;
+  throw new Error(`The server did not confirm the event log within ${CONFIRMATION_TIMEOUT_MS} ms`);
+}
+
+/** A connection reset, as on returning to the foreground, fails the request in flight. */
+async function loadNextPartWithRetry(replica: Replica, interval: TimeInterval): Promise<boolean> {
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return await loadNextPart(replica, interval, EXPORT_PAGE_SIZE);
+    } catch (error) {
+      if (attempt === MAX_PAGE_ATTEMPTS) throw error;
+      await requireUpToDate(replica);
+    }
+  }
+}
+
 /** Includes unsent edits and imports. Rejects rather than leave an event out. */
 export async function fetchAllEvents(
   replica: Replica,
   interval: TimeInterval,
 ): Promise<CareEvent[]> {
-  if (!(await confirmUpToDate(replica))) {
-    throw new Error(
-      `The server did not confirm the event log within ${CONFIRMATION_TIMEOUT_MS} ms`,
-    );
-  }
+  await requireUpToDate(replica);
   await replica.outbox.load();
   const searchInterval = getSearchInterval(interval);
   let hasMore = true;
-  while (hasMore) hasMore = await loadNextPart(replica, searchInterval);
+  while (hasMore) hasMore = await loadNextPartWithRetry(replica, searchInterval);
   return replica.view.listOverlapping(interval);
 }

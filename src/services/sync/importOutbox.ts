@@ -17,8 +17,8 @@ const BATCH_SIZE = 150;
 const CAPACITY_RATIO = 0.8;
 
 const indexSchema = z.object({
-  /** `size` is 0 for a batch that did not fit on disk and exists in memory only. */
-  batches: z.array(z.object({ id: z.int(), count: z.int(), size: z.int() })),
+  /** Also lists the batches that did not fit on disk, so that their loss is noticed. */
+  batches: z.array(z.object({ id: z.string(), count: z.int(), size: z.int() })),
   wasInterrupted: z.boolean(),
 });
 
@@ -33,20 +33,24 @@ export interface ImportOutbox extends EventLayer {
   load(): Promise<void>;
   /** Skips the events that are in the outbox already. */
   addEvents(events: readonly CareEvent[]): Promise<void>;
-  findNextBatch(): { id: number; events: readonly CareEvent[] } | null;
-  removeBatch(batchId: number): Promise<void>;
+  findNextBatch(): { id: string; events: readonly CareEvent[] } | null;
+  removeBatch(batchId: string): Promise<void>;
   dismissInterruption(): Promise<void>;
 }
 
-function getBatchKey(batchId: number): string {
+function getBatchKey(batchId: string): string {
   return `import-batch-${batchId}`;
 }
 
+function createEntry(id: string, events: readonly CareEvent[]): BatchEntry {
+  return { id, count: events.length, size: JSON.stringify(events.map(encodeRecord)).length };
+}
+
 export async function openImportOutbox(context: SyncContext): Promise<ImportOutbox> {
-  const { storage, cacheBudget } = context;
+  const { storage, cacheBudget, createId, isDisposed } = context;
   const changes = createChangeEmitter();
   const enqueue = createSerialQueue();
-  const eventsByBatch = new Map<number, readonly CareEvent[]>();
+  const eventsByBatch = new Map<string, readonly CareEvent[]>();
   const eventsById = new Map<string, CareEvent>();
   let index = (await storage.read(INDEX_KEY, indexSchema)) ?? {
     batches: [],
@@ -58,7 +62,7 @@ export async function openImportOutbox(context: SyncContext): Promise<ImportOutb
     index = { ...index, ...fields };
   }
 
-  function holdBatch(batchId: number, events: readonly CareEvent[]): void {
+  function holdBatch(batchId: string, events: readonly CareEvent[]): void {
     eventsByBatch.set(batchId, events);
     events.forEach((event) => eventsById.set(event.id, event));
   }
@@ -66,7 +70,7 @@ export async function openImportOutbox(context: SyncContext): Promise<ImportOutb
   async function loadBatches(): Promise<void> {
     const unloaded = index.batches.filter(({ id }) => !eventsByBatch.has(id));
     if (unloaded.length === 0) return;
-    for (const { id } of unloaded.filter(({ size }) => size > 0)) {
+    for (const { id } of unloaded) {
       const tuples = await storage.read(getBatchKey(id), recordTuplesSchema);
       if (tuples)
         holdBatch(
@@ -79,24 +83,15 @@ export async function openImportOutbox(context: SyncContext): Promise<ImportOutb
     changes.emit([...eventsById.values()]);
   }
 
-  /** Stores as many of `batches`, in order, as fit. */
-  async function storeBatches(batches: readonly CareEvent[][]): Promise<BatchEntry[]> {
-    const firstId = Math.max(0, ...index.batches.map(({ id }) => id)) + 1;
-    const entries = batches.map(({ length }, offset) => ({
-      id: firstId + offset,
-      count: length,
-      size: 0,
-    }));
-    let freeSize =
-      cacheBudget.getShare() * CAPACITY_RATIO - getSum(index.batches.map(({ size }) => size));
-    for (const [offset, entry] of entries.entries()) {
-      const tuples = batches[offset].map(encodeRecord);
-      const size = JSON.stringify(tuples).length;
-      if (size > freeSize || !(await storage.tryWrite(getBatchKey(entry.id), tuples))) break;
-      entry.size = size;
-      freeSize -= size;
+  /** Stores the batches of `entries`, in order, for as long as they fit into `freeSize`. */
+  async function storeBatches(entries: readonly BatchEntry[], freeSize: number): Promise<void> {
+    let usedSize = 0;
+    for (const { id, size } of entries) {
+      usedSize += size;
+      if (usedSize > freeSize || isDisposed()) return;
+      if (!(await storage.tryWrite(getBatchKey(id), eventsByBatch.get(id)?.map(encodeRecord))))
+        return;
     }
-    return entries;
   }
 
   // The oldest batches are stored and the newest are sent first: the family sees recent days
@@ -105,18 +100,15 @@ export async function openImportOutbox(context: SyncContext): Promise<ImportOutb
     await loadBatches();
     const added = events.filter(({ id }) => !eventsById.has(id)).sort(compareByStart);
     const batches = splitIntoBatches(added, BATCH_SIZE);
-    const entries = await storeBatches(batches);
-    try {
-      await writeIndex({ batches: [...index.batches, ...entries], wasInterrupted: false });
-    } catch (error) {
-      await Promise.all(entries.map(({ id }) => storage.remove(getBatchKey(id))));
-      throw error;
-    }
+    const entries = batches.map((batch) => createEntry(createId(), batch));
+    const usedSize = getSum(index.batches.map(({ size }) => size));
+    await writeIndex({ batches: [...index.batches, ...entries], wasInterrupted: false });
     entries.forEach(({ id }, offset) => holdBatch(id, batches[offset]));
+    await storeBatches(entries, cacheBudget.getShare() * CAPACITY_RATIO - usedSize);
     changes.emit(added);
   }
 
-  async function removeBatch(batchId: number): Promise<void> {
+  async function removeBatch(batchId: string): Promise<void> {
     const events = eventsByBatch.get(batchId) ?? [];
     await writeIndex({ batches: index.batches.filter(({ id }) => id !== batchId) });
     eventsByBatch.delete(batchId);

@@ -11,34 +11,38 @@ import { combineCleanups, subscribeToAll } from './subscriptions';
 import { PAGE_SIZE } from './syncContext';
 
 /** Downloads the newest part of `gap`: about one page, so that an abandoned range stops soon. */
-async function narrowGap(replica: Replica, gap: TimeInterval, after: Cursor): Promise<void> {
-  const { cache, server, babyId } = replica;
+async function narrowGap(
+  { cache, server, babyId }: Replica,
+  gap: TimeInterval,
+  limit: number,
+): Promise<void> {
   const generation = cache.getGeneration();
-  const page = await server.fetchHistory({
-    babyId,
-    after,
-    minStartAt: gap.startAt,
-    limit: PAGE_SIZE,
-  });
-  if (cache.getGeneration() !== generation) return;
-  cache.merge(page);
-  const cursor = getHistoryCursor(page);
-  const startAt = Math.max(getCoverageStart(cursor), gap.startAt);
-  const isNearEnd = page.length > 0 && page.length < PAGE_SIZE;
-  if (isNearEnd || startAt >= gap.endAt) return narrowGap(replica, gap, cursor);
-  cache.markFetched({ startAt, endAt: gap.endAt });
+  let after: Cursor = { value: gap.endAt, eventId: null };
+  let isShortPage: boolean;
+  do {
+    const page = await server.fetchHistory({ babyId, after, minStartAt: gap.startAt, limit });
+    if (cache.getGeneration() !== generation) return;
+    cache.merge(page);
+    after = getHistoryCursor(page);
+    isShortPage = page.length > 0 && page.length < limit;
+  } while (isShortPage || getCoverageStart(after) >= gap.endAt);
+  cache.markFetched({ startAt: Math.max(getCoverageStart(after), gap.startAt), endAt: gap.endAt });
 }
 
 /**
  * Brings more of the events that start in `interval` into memory, from disk or else from the
  * server. Resolves to false when there is nothing more to do, or the first sync has yet to run.
  */
-export async function loadNextPart(replica: Replica, interval: TimeInterval): Promise<boolean> {
+export async function loadNextPart(
+  replica: Replica,
+  interval: TimeInterval,
+  pageSize: number,
+): Promise<boolean> {
   const { cache } = replica;
   await cache.loadFrom(interval.startAt);
   const gap = cache.findGaps(interval).at(-1);
   if (!gap || !cache.getProgress().checkpoint) return false;
-  await narrowGap(replica, gap, { value: gap.endAt, eventId: null });
+  await narrowGap(replica, gap, pageSize);
   return true;
 }
 
@@ -57,7 +61,7 @@ export function createRangeQuery(replica: Replica, interval: TimeInterval): Rang
 
   async function runStep(): Promise<boolean> {
     try {
-      const hasMore = !isDisposed() && (await loadNextPart(replica, searchInterval));
+      const hasMore = !isDisposed() && (await loadNextPart(replica, searchInterval, PAGE_SIZE));
       hasFailed.setState(false);
       return hasMore;
     } catch (error) {

@@ -22,13 +22,14 @@ export async function openReplica(context: SyncContext): Promise<Replica> {
     openEditQueue(context),
     openImportOutbox(context),
   ]);
+  const connection = createConnectionMonitor(context);
   return {
     ...context,
     cache,
     queue,
     outbox,
     view: createEventView([cache, queue, outbox], context.clock),
-    connection: createConnectionMonitor(context),
-    submitter: createEditSubmitter(context, cache),
+    connection,
+    submitter: createEditSubmitter(context, cache, connection),
   };
 }

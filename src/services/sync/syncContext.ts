@@ -5,8 +5,8 @@ import type { BabyScope } from '../scope';
 import type { CacheBudget } from './cacheBudget';
 import { RECENT_DAY_COUNT } from './eventLog';
 
-/** The number of documents in one request: small enough to decode between two frames of a tap. */
-export const PAGE_SIZE = 200;
+/** The number of documents in a request whose result the user is waiting for. */
+export const PAGE_SIZE = 150;
 
 /** What the parts of one event log have in common. */
 export interface SyncContext extends Pick<
