@@ -58,6 +58,7 @@ function backpropagateLayer(
     let activeCount = 0;
     for (let channel = 0; channel < outputChannels; channel++) {
       const gradient = outputGradient[outputStart + position * outputChannels + channel];
+      weightGradient[channel] += gradient;
       activeChannels[activeCount] = channel;
       activeGradients[activeCount] = gradient;
       activeCount += Number(gradient !== 0);

@@ -1,5 +1,6 @@
 import { createRandom } from '../../src/domain/math/random';
 import { getSum } from '../../src/domain/math/statistics';
+import { sampleLogUniform, sampleUniform } from '../sounds/dsp/noise';
 
 export interface Sampler {
   drawUniform(minimum: number, maximum: number): number;
@@ -13,8 +14,8 @@ export interface Sampler {
 export function createSampler(seed: number): Sampler {
   const random = createRandom(seed);
   return {
-    drawUniform: (minimum, maximum) => minimum + random() * (maximum - minimum),
-    drawLogUniform: (minimum, maximum) => minimum * (maximum / minimum) ** random(),
+    drawUniform: (minimum, maximum) => sampleUniform(random, minimum, maximum),
+    drawLogUniform: (minimum, maximum) => sampleLogUniform(random, minimum, maximum),
     drawIndex: (count) => Math.floor(random() * count),
     drawWeightedIndex: (weights) => {
       let remainder = random() * getSum(weights);

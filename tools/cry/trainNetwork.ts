@@ -17,7 +17,7 @@ const HARD_NEGATIVE_BOOST = 25;
 const ERROR_SMOOTHING = 0.15;
 const WARM_UP_STEP_COUNT = 100;
 
-export interface TrainingStage {
+export interface TrainingOptions {
   clips: readonly Clip[];
   initialWeights: NetworkWeights;
   stepCount: number;
@@ -32,27 +32,27 @@ interface BatchSource {
   recordResult(example: Example, cryProbability: number): void;
 }
 
-export async function runTrainingStage(stage: TrainingStage): Promise<NetworkWeights> {
+export async function trainNetwork(options: TrainingOptions): Promise<NetworkWeights> {
   const weights = createZeroWeights();
-  weights.forEach((layer, index) => layer.set(stage.initialWeights[index]));
+  weights.forEach((layer, index) => layer.set(options.initialWeights[index]));
   const shardGradients = Array.from({ length: SHARD_COUNT }, createZeroWeights);
-  const workerData: WorkerSetup = { clips: stage.clips, weights, shardGradients };
+  const workerData: WorkerSetup = { clips: options.clips, weights, shardGradients };
   const workerOptions = { workerData, execArgv: ['--require', 'tsx/cjs'] };
   const workers = Array.from(
-    { length: stage.workerCount },
+    { length: Math.min(options.workerCount, SHARD_COUNT) },
     () => new Worker(join(__dirname, 'gradientWorker.ts'), workerOptions),
   );
-  const batchSource = createBatchSource(stage.clips, stage.seed);
+  const batchSource = createBatchSource(options.clips, options.seed);
   const updateWeights = createOptimiser(weights);
   try {
-    for (let step = 1; step <= stage.stepCount; step++) {
+    for (let step = 1; step <= options.stepCount; step++) {
       const shards = shardGradients.map(() => batchSource.drawShard());
       const probabilities = await computeShards(workers, shards);
       shards
         .flat()
         .forEach((example, index) => batchSource.recordResult(example, probabilities[index]));
-      updateWeights(shardGradients, getLearningRate(stage, step));
-      stage.onStep(step, weights);
+      updateWeights(shardGradients, getLearningRate(options, step));
+      options.onStep(step, weights);
     }
     return weights;
   } finally {
@@ -60,7 +60,7 @@ export async function runTrainingStage(stage: TrainingStage): Promise<NetworkWei
   }
 }
 
-function getLearningRate({ peakLearningRate, stepCount }: TrainingStage, step: number): number {
+function getLearningRate({ peakLearningRate, stepCount }: TrainingOptions, step: number): number {
   return peakLearningRate * Math.min(step / WARM_UP_STEP_COUNT, 1 - step / stepCount);
 }
 
