@@ -20,7 +20,8 @@ export function measureFeedError(
       (gap) => isRegularGap(gap) && gap.endAt <= now && now - gap.startAt <= ACCURACY_DAYS * DAY_MS,
     )
     .flatMap((gap) => {
-      const estimate = estimateNextFeed(method, history, gap.startAt);
+      const feeds = history.feeds.filter((startAt) => startAt <= gap.startAt);
+      const estimate = estimateNextFeed(method, { feeds, sleeps: [] }, gap.startAt);
       return estimate ? [Math.abs(estimate.expectedAt - gap.endAt)] : [];
     });
   return errors.length < MINIMUM_COMPARISON_COUNT ? null : getMedian(errors);

@@ -18,15 +18,14 @@ export interface FeedEstimate {
 }
 
 /**
- * Returns null with fewer than 3 feeds in the 48 hours up to `now`. 'recentFeeds' takes the mean
+ * Returns null with fewer than 3 feeds since 48 hours before `now`. 'recentFeeds' takes the mean
  * gap of the last 6 of those, and so does 'dailyPattern' until it has a pattern to follow.
  */
 export function estimateNextFeed(
   method: FeedMethod,
-  history: RhythmHistory,
+  { feeds }: RhythmHistory,
   now: number,
 ): FeedEstimate | null {
-  const feeds = history.feeds.filter((startAt) => startAt <= now);
   const recentFeeds = feeds
     .slice(-RECENT_FEED_LIMIT)
     .filter((startAt) => now - startAt <= RECENT_PERIOD_MS);

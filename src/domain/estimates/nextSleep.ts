@@ -7,8 +7,7 @@ export interface SleepEstimate {
 }
 
 /** Returns null with too little history, or when sleep has gone unlogged for over 12 hours. */
-export function estimateNextSleep(history: RhythmHistory, now: number): SleepEstimate | null {
-  const sleeps = history.sleeps.filter((sleep) => sleep.startAt <= now);
+export function estimateNextSleep({ sleeps }: RhythmHistory, now: number): SleepEstimate | null {
   const awakeSince = sleeps.at(-1)?.endAt;
   if (awakeSince === undefined || now - awakeSince > LONGEST_GAP_MS) return null;
 
