@@ -44,19 +44,16 @@ class FakeAudioPlayer extends FakeSharedObject {
     device.players.push(this);
   }
 
-  /** Like a native event, the status is captured now and delivered later. */
-  emitStatus(changes: object = {}) {
+  get currentStatus() {
     const { playing, isLoaded, loop } = this;
     const timeControlStatus = playing ? 'playing' : 'paused';
-    const status = {
-      playing,
-      isLoaded,
-      loop,
-      timeControlStatus,
-      didJustFinish: false,
-      error: null,
-    };
-    void Promise.resolve().then(() => this.emit('playbackStatusUpdate', { ...status, ...changes }));
+    return { playing, isLoaded, loop, timeControlStatus, didJustFinish: false, error: null };
+  }
+
+  /** Like a native event, the status is captured now and delivered later. */
+  emitStatus(changes: object = {}) {
+    const status = { ...this.currentStatus, ...changes };
+    void Promise.resolve().then(() => this.emit('playbackStatusUpdate', status));
   }
 
   setPlaying(playing: boolean) {

@@ -7,9 +7,6 @@ import { SOUND_ASSETS } from './soundAssets';
 
 const STATUS_INTERVAL_MS = 500;
 
-/** `starting` lasts from `play` until the native player confirms it. */
-type Phase = 'idle' | 'starting' | 'started';
-
 interface PendingLoad {
   resolve: () => void;
   reject: (error: Error) => void;
@@ -26,7 +23,7 @@ function toOutputStatus(status: AudioStatus): AudioOutputStatus | null {
 export function createAudioOutput(): AudioOutput {
   const listeners = new Set<(status: AudioOutputStatus) => void>();
   let player: AudioPlayer | null = null;
-  let phase: Phase = 'idle';
+  let isStarted = false;
   let latestLoadId = 0;
   let pendingLoad: PendingLoad | null = null;
   let title = '';
@@ -41,7 +38,7 @@ export function createAudioOutput(): AudioOutput {
       keepAudioSessionActive: true,
     });
     player.addListener('playbackStatusUpdate', (status) =>
-      phase === 'idle' ? handleIdleStatus(status) : handleActiveStatus(status),
+      isStarted ? handleActiveStatus(status) : handleIdleStatus(status),
     );
     return player;
   }
@@ -56,8 +53,9 @@ export function createAudioOutput(): AudioOutput {
 
   function handleActiveStatus(status: AudioStatus): void {
     const outputStatus = toOutputStatus(status);
-    if (outputStatus === 'playing') phase = 'started';
-    if (outputStatus === null || (outputStatus === 'paused' && phase === 'starting')) return;
+    if (outputStatus === null) return;
+    // The event of the pause that preceded this track can arrive after `play`.
+    if (outputStatus === 'paused' && toOutputStatus(getPlayer().currentStatus) !== 'paused') return;
     listeners.forEach((listener) => listener(outputStatus));
   }
 
@@ -65,7 +63,7 @@ export function createAudioOutput(): AudioOutput {
     latestLoadId++;
     pendingLoad?.resolve();
     pendingLoad = null;
-    phase = 'idle';
+    isStarted = false;
     if (!player) return;
     player.volume = 0;
     player.pause();
@@ -98,7 +96,7 @@ export function createAudioOutput(): AudioOutput {
       });
     },
     play() {
-      phase = 'starting';
+      isStarted = true;
       showLockScreenControls();
       getPlayer().play();
     },

@@ -1,13 +1,6 @@
 import { measureLevelDb } from '../../domain/cry/frames';
 import type { ActiveRecording, VoiceRecorder } from '../../ports/voiceRecorder';
-
-/** The browser's voice processing treats a sung note as noise and fades it out. */
-const UNPROCESSED_AUDIO: MediaTrackConstraints = {
-  channelCount: 1,
-  autoGainControl: false,
-  echoCancellation: false,
-  noiseSuppression: false,
-};
+import { closeAudioStream, openAudioStream } from './browserAudioStream';
 
 function recordStream(
   stream: MediaStream,
@@ -35,15 +28,11 @@ function recordStream(
     },
     async stop() {
       recorder.stop();
-      stopTracks(stream);
+      closeAudioStream(stream);
       await context.close();
       return createTakeUri(await audio);
     },
   };
-}
-
-function stopTracks(stream: MediaStream): void {
-  stream.getTracks().forEach((track) => track.stop());
 }
 
 export function createVoiceRecorder(): VoiceRecorder {
@@ -57,11 +46,11 @@ export function createVoiceRecorder(): VoiceRecorder {
 
   return {
     async start() {
-      const stream = await navigator.mediaDevices.getUserMedia({ audio: UNPROCESSED_AUDIO });
+      const stream = await openAudioStream();
       try {
         return recordStream(stream, createTakeUri);
       } catch (error) {
-        stopTracks(stream);
+        closeAudioStream(stream);
         throw error;
       }
     },

@@ -8,7 +8,7 @@ import { formatTimer } from '../../domain/time/duration';
 import { SECOND_MS } from '../../domain/time/units';
 import { AppText } from '../../ui/AppText';
 
-const SIZE = 216;
+const SIZE = 196;
 const CENTER = SIZE / 2;
 const STROKE_WIDTH = 6;
 const RADIUS = CENTER - STROKE_WIDTH;

@@ -8,11 +8,11 @@ import type {
   RecorderState,
 } from '../../services/recorder/recorderSession';
 import { AppText } from '../../ui/AppText';
-import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { PermissionNotice } from '../common/PermissionNotice';
 import { Screen } from '../common/Screen';
 import { CountdownRing } from './CountdownRing';
+import { RecordButton } from './RecordButton';
 import { Waveform } from './Waveform';
 
 const BAR_COUNT = 40;
@@ -52,10 +52,8 @@ export function RecordingStep({ session, state }: RecordingStepProps): ReactElem
       title="Record voice"
       subtitle="It stays on this phone"
       footer={
-        <Button
-          variant="filled"
-          icon={isRecording ? 'stop' : 'mic'}
-          label={isRecording ? 'Stop recording' : 'Start recording'}
+        <RecordButton
+          isRecording={isRecording}
           onPress={isRecording ? session.stopRecording : session.startRecording}
         />
       }
@@ -72,8 +70,7 @@ export function RecordingStep({ session, state }: RecordingStepProps): ReactElem
             {isRecording ? 'Recording' : 'Sing, hum or shush'}
           </AppText>
           <AppText tone="muted" className="text-center">
-            Hold the phone a hand’s width away. It will play in a loop, so end as softly as you
-            begin.
+            Hold the phone close, and end softly: it will play in a loop.
           </AppText>
         </View>
       </View>

@@ -73,7 +73,7 @@ export function BedtimeSoundCard(): ReactElement {
           <Badge icon={MoonStar} tone="sleep" />
           <View className="flex-1">
             <AppText variant="label">Choose a bedtime sound</AppText>
-            <AppText variant="hint">One sound that tells {baby.name} it’s time to sleep</AppText>
+            <AppText variant="hint">The same sound each night helps</AppText>
           </View>
           <Icon name="chevron-down" size={16} tone="muted" />
         </Touchable>

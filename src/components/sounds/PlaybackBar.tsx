@@ -4,23 +4,22 @@ import { View } from 'react-native';
 
 import { useAccount } from '../../context/account';
 import { useCurrentPlayback, useSound } from '../../context/playback';
+import type { Playback } from '../../services/playback/playbackState';
 import { AppText } from '../../ui/AppText';
 import { IconButton } from '../../ui/Button';
 import { SlimBar } from '../../ui/SlimBar';
 import { SoundThumbnail } from './artwork/SoundArtwork';
-import { PlaybackStatusText } from './PlaybackStatusText';
+import { usePlaybackStatusText } from './PlaybackStatusText';
 
-/** Shows what plays on the tabs other than Sounds. */
-export function PlaybackBar(): ReactElement | null {
+function ActivePlaybackBar({ current }: { current: Playback }): ReactElement {
   const navigation = useNavigation();
   const { playback } = useAccount();
-  const current = useCurrentPlayback();
-  const sound = useSound(current?.sound.id ?? null);
-  if (!current || current.owner === 'preview') return null;
+  const sound = useSound(current.sound.id);
+  const statusText = usePlaybackStatusText(current);
 
   return (
     <SlimBar
-      label={`${sound.title}: open Sleep sounds`}
+      label={`${sound.title}, ${statusText}. Open Sleep sounds`}
       onPress={() => navigation.navigate('Tabs', { screen: 'Sounds' })}
       actions={
         <>
@@ -46,8 +45,14 @@ export function PlaybackBar(): ReactElement | null {
         <AppText variant="small" numberOfLines={1}>
           {sound.title}
         </AppText>
-        <PlaybackStatusText playback={current} />
+        <AppText variant="hint">{statusText}</AppText>
       </View>
     </SlimBar>
   );
+}
+
+/** Shows what plays on the tabs other than Sounds. */
+export function PlaybackBar(): ReactElement | null {
+  const current = useCurrentPlayback();
+  return current && current.owner !== 'preview' ? <ActivePlaybackBar current={current} /> : null;
 }

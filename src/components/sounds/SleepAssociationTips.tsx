@@ -9,7 +9,7 @@ import { ListRow } from '../../ui/ListRow';
 
 export function SleepAssociationTips(): ReactElement {
   return (
-    <RowGroup title="Making a sound mean sleep">
+    <RowGroup title="Building a sleep association">
       <ListRow
         leading={<Badge icon={Repeat} tone="sleep" />}
         title="The same sound every time"

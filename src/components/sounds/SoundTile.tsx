@@ -20,8 +20,7 @@ export function SoundTile({ sound, onEditRecording }: SoundTileProps): ReactElem
   return (
     <View className="w-1/2 p-1.5">
       <Touchable
-        aria-label={`${actionLabel} ${sound.title}`}
-        accessibilityHint={describeSound(sound)}
+        aria-label={`${actionLabel} ${sound.title}, ${describeSound(sound)}`}
         onPress={toggleSound}
         className="grow overflow-hidden rounded-card bg-card px-2 pb-2.5 pt-[86px]"
       >

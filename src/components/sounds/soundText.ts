@@ -1,9 +1,8 @@
 import type { Sound } from '../../domain/sounds/sound';
 import { formatTimer } from '../../domain/time/duration';
-import { MINUTE_MS, SECOND_MS } from '../../domain/time/units';
-import type { Playback } from '../../services/playback/playbackState';
+import { SECOND_MS } from '../../domain/time/units';
 
-export interface SoundGroup {
+interface SoundGroup {
   title: string;
   sounds: Sound[];
 }
@@ -27,11 +26,4 @@ export function describeSound(sound: Sound): string {
   return sound.durationSec === null
     ? 'Voice'
     : `Voice · ${formatTimer(sound.durationSec * SECOND_MS)}`;
-}
-
-export function describePlayback({ status, endsAt }: Playback, now: number): string {
-  if (status === 'paused') return 'Paused';
-  if (status === 'loading') return 'Starting…';
-  if (endsAt === null) return 'Plays until you stop it';
-  return `Fades out in ${Math.max(Math.ceil((endsAt - now) / MINUTE_MS), 1)} min`;
 }

@@ -16,7 +16,7 @@ import type {
 } from './playbackState';
 import type { SoundLibrary } from './soundLibrary';
 
-const FADE_IN_MS = 500;
+const FADE_IN_MS = 300;
 const FADE_OUT_MS = 300;
 const SWITCH_FADE_MS = 100;
 const RESUME_FADE_MS = 2 * SECOND_MS;

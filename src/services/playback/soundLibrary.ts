@@ -39,8 +39,6 @@ export interface SoundLibrary extends Service {
   saveRecording(take: { title: string; tempUri: string; durationSec: number }): Promise<Sound>;
   renameRecording(soundId: string, title: string): Promise<void>;
   removeRecording(soundId: string): Promise<void>;
-  /** Deletes every recording and unsaved take of this account. Also works after `dispose`. */
-  removeAllRecordings(): Promise<void>;
   getAudioSource(sound: Sound): Promise<AudioSource>;
 }
 
@@ -127,14 +125,6 @@ export async function openSoundLibrary({
         await store.remove(soundId);
         await updateRecordings((recordings) => recordings.filter(({ id }) => id !== soundId));
       }),
-    async removeAllRecordings() {
-      if (!soundStore) return;
-      await runWithStore(async (store) => {
-        for (const { id } of await store.list()) await store.remove(id);
-        await voiceRecorder.removeTakes();
-        await reconcileMetadata(store);
-      });
-    },
     getAudioSource: async (sound) =>
       sound.kind === 'builtin'
         ? { kind: 'builtin', id: sound.id }

@@ -5,7 +5,7 @@ import { MAX_RECORDING_MS, MIN_RECORDING_MS } from '../../domain/sounds/recordin
 import type { Sound } from '../../domain/sounds/sound';
 import { SECOND_MS } from '../../domain/time/units';
 import type { Unsubscribe } from '../../ports/subscription';
-import type { ActiveRecording } from '../../ports/voiceRecorder';
+import type { ActiveRecording, RecordingStatus } from '../../ports/voiceRecorder';
 import type { PlaybackService } from '../playback/playbackService';
 import type { SoundLibrary } from '../playback/soundLibrary';
 import type { AccountScope } from '../scope';
@@ -20,7 +20,7 @@ const PREVIEW_SOUND: Sound = {
   durationSec: null,
 };
 
-export interface RecordingProgress {
+interface RecordingProgress {
   durationMs: number;
   /** The input level in dBFS, sampled ten times a second. */
   levelsDb: readonly number[];
@@ -59,6 +59,14 @@ type RecorderDependencies = Pick<
   playback: PlaybackService;
 };
 
+function addStatus(progress: RecordingProgress, status: RecordingStatus): RecordingProgress {
+  return {
+    // A recorder that the system has stopped reports a duration of 0.
+    durationMs: clampValue(status.durationMs, progress.durationMs, MAX_RECORDING_MS),
+    levelsDb: [...progress.levelsDb, status.levelDb],
+  };
+}
+
 export function createRecorderSession(dependencies: RecorderDependencies): RecorderSession {
   const { voiceRecorder, microphonePermission, clock, lifecycle, soundLibrary, playback } =
     dependencies;
@@ -85,12 +93,9 @@ export function createRecorderSession(dependencies: RecorderDependencies): Recor
     const current = state.getState();
     if (!activeRecording || current.phase !== 'recording') return;
     const status = activeRecording.getStatus();
-    // A recorder that the system has stopped reports a duration of 0.
-    const durationMs = clampValue(status.durationMs, current.durationMs, MAX_RECORDING_MS);
-    state.setState(
-      { ...current, durationMs, levelsDb: [...current.levelsDb, status.levelDb] },
-      true,
-    );
+    const progress = addStatus(current, status);
+    const { durationMs } = progress;
+    state.setState({ phase: 'recording', ...progress }, true);
 
     if (durationMs === MAX_RECORDING_MS) void endRecording('limit');
     else if (!status.isRecording) void endRecording('interruption');
@@ -125,7 +130,7 @@ export function createRecorderSession(dependencies: RecorderDependencies): Recor
     return runRecordingStep(async () => {
       const current = state.getState();
       if (!activeRecording || current.phase !== 'recording') return;
-      const { durationMs, levelsDb } = current;
+      const { durationMs, levelsDb } = addStatus(current, activeRecording.getStatus());
       const uri = await releaseMicrophone(activeRecording);
       if (durationMs < MIN_RECORDING_MS) return clearTake('tooShort');
       state.setState({ phase: 'review', take: { uri, durationMs, levelsDb, endedBy } }, true);

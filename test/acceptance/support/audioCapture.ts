@@ -21,7 +21,7 @@ const METER_WORKLET_SOURCE = `
     powers = [];
     process([[samples = [0]]]) {
       this.powers.push(samples.reduce((sum, sample) => sum + sample * sample, 0) / samples.length);
-      if (this.powers.length === 16) this.port.postMessage(this.powers.splice(0));
+      if (this.powers.length === 4) this.port.postMessage(this.powers.splice(0));
       return true;
     }
   });`;

@@ -119,6 +119,13 @@ describe('audio output with timers frozen', () => {
     expect(getStatus()).toBe('playing');
   });
 
+  it('ignores a late pause event from the previous track', async () => {
+    const { device, getStatus } = await openPlayingPhone();
+    device.players[0].emitStatus({ playing: false, timeControlStatus: 'paused' });
+    await flushPromises();
+    expect(getStatus()).toBe('playing');
+  });
+
   it('stays paused after the headphones are unplugged', async () => {
     const { device, advanceTime, getStatus } = await openPlayingPhone();
     device.pausePlayers();

@@ -6,7 +6,7 @@ import { Icon } from '../../ui/Icon';
 import { Touchable } from '../../ui/Touchable';
 
 /** The label sits under the icon, so the button fits beside a screen title on a narrow phone. */
-export function RecordVoiceButton(): ReactElement {
+export function OpenRecorderButton(): ReactElement {
   const navigation = useNavigation();
   return (
     <Touchable
