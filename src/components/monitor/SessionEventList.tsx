@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useDateFormatter } from '../../context/dateFormat';
 import type { MonitorSession } from '../../domain/monitor/monitorSession';
