@@ -8,7 +8,7 @@ export type NotificationTarget =
   | { screen: 'monitor' };
 
 export interface AppNotification {
-  /** Showing or scheduling an existing `id` replaces that notification. */
+  /** `show` replaces a displayed notification with this id, and `schedule` a scheduled one. */
   id: string;
   /** `status` is silent and ongoing; `reminders` and `alerts` make a sound. */
   channel: 'status' | 'reminders' | 'alerts';
@@ -19,10 +19,15 @@ export interface AppNotification {
 
 export interface Notifier {
   permission: Permission;
+  /** False in a browser, where a scheduled notification is lost when the page closes. */
+  firesWhileClosed: boolean;
+  /** Null except on Android 12 and later, which may delay a notification without this setting. */
+  openExactAlarmSettings: (() => Promise<void>) | null;
   /** Has no effect without permission. */
   show(notification: AppNotification): Promise<void>;
-  /** `fireAt` must be in the future. */
+  /** Has no effect without permission. A `fireAt` that has passed fires within seconds. */
   schedule(notification: AppNotification, fireAt: number): Promise<void>;
+  /** Lists the notifications that have yet to fire, including those that are late. */
   listScheduledIds(): Promise<string[]>;
   /** Removes the notification with `id`, scheduled or displayed. */
   cancel(id: string): Promise<void>;

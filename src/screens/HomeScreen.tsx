@@ -8,6 +8,7 @@ import { EventGrid } from '../components/home/EventGrid';
 import { HomeHeader } from '../components/home/HomeHeader';
 import { StatusCard } from '../components/home/StatusCard';
 import { MonitorStoppedNotice } from '../components/monitor/MonitorStoppedNotice';
+import { DueRemindersCard } from '../components/reminders/DueRemindersCard';
 import { StopwatchCard } from '../components/stopwatch/StopwatchCard';
 import { SyncStatusLine } from '../components/sync/SyncStatusLine';
 
@@ -20,6 +21,7 @@ export function HomeScreen(): ReactElement {
       <StatusCard />
       <BedtimeCard />
       <StopwatchCard />
+      <DueRemindersCard />
       <AppointmentCard />
       <EventGrid />
     </Screen>

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { enableScreens } from 'react-native-screens';
 
+import { ReminderBanner } from '../components/reminders/ReminderBanner';
 import { HomeScreen } from '../screens/HomeScreen';
 import { MonitorScreen } from '../screens/MonitorScreen';
 import { SoundsScreen } from '../screens/SoundsScreen';
@@ -20,16 +21,19 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 export function TabNavigator(): ReactElement {
   useNotificationTaps();
   return (
-    <Tabs.Navigator
-      tabBar={(props) => <TabBar {...props} />}
-      screenLayout={renderInCrashBoundary}
-      screenOptions={{ headerShown: false }}
-    >
-      <Tabs.Screen name="Home" component={HomeScreen} />
-      <Tabs.Screen name="Timeline" getComponent={() => TimelineScreen} />
-      <Tabs.Screen name="Sounds" getComponent={() => SoundsScreen} />
-      <Tabs.Screen name="Monitor" getComponent={() => MonitorScreen} />
-      <Tabs.Screen name="Statistics" getComponent={() => StatisticsScreen} />
-    </Tabs.Navigator>
+    <>
+      <Tabs.Navigator
+        tabBar={(props) => <TabBar {...props} />}
+        screenLayout={renderInCrashBoundary}
+        screenOptions={{ headerShown: false }}
+      >
+        <Tabs.Screen name="Home" component={HomeScreen} />
+        <Tabs.Screen name="Timeline" getComponent={() => TimelineScreen} />
+        <Tabs.Screen name="Sounds" getComponent={() => SoundsScreen} />
+        <Tabs.Screen name="Monitor" getComponent={() => MonitorScreen} />
+        <Tabs.Screen name="Statistics" getComponent={() => StatisticsScreen} />
+      </Tabs.Navigator>
+      <ReminderBanner />
+    </>
   );
 }

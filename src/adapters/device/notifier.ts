@@ -17,11 +17,16 @@ import {
   setNotificationChannelAsync,
   setNotificationHandler,
 } from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
+import { SECOND_MS } from '../../domain/time/units';
 import type { AppNotification, NotificationTarget, Notifier } from '../../ports/notifier';
 import type { PermissionStatus } from '../../ports/permission';
 import { createLazyGetter } from '../lazyGetter';
+
+/** Android drops a date that has passed. iOS rounds it down to a second, then rejects it. */
+const MIN_SCHEDULE_DELAY_MS = 2 * SECOND_MS;
+const EXACT_ALARM_API_LEVEL = 31;
 
 async function configureNotifications(): Promise<void> {
   setNotificationHandler({
@@ -57,11 +62,19 @@ async function configureNotifications(): Promise<void> {
 }
 
 async function getPermissionStatus(): Promise<PermissionStatus> {
-  return (await getPermissionsAsync()).status;
+  const { status, canAskAgain } = await getPermissionsAsync();
+  // Android 13 reports `denied` even before its first prompt.
+  return status === 'denied' && canAskAgain ? 'undetermined' : status;
+}
+
+function openExactAlarmSettings(): Promise<void> {
+  return Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM');
 }
 
 export function createNotifier(): Notifier {
   const ensureConfigured = createLazyGetter(configureNotifications);
+  const hasExactAlarmSetting =
+    Platform.OS === 'android' && Platform.Version >= EXACT_ALARM_API_LEVEL;
 
   async function postNotification(
     { id, channel, title, body, target }: AppNotification,
@@ -95,11 +108,13 @@ export function createNotifier(): Notifier {
         return (await requestPermissionsAsync()).status;
       },
     },
+    firesWhileClosed: true,
+    openExactAlarmSettings: hasExactAlarmSetting ? openExactAlarmSettings : null,
     show: (notification) => postNotification(notification, { channelId: notification.channel }),
     schedule: (notification, fireAt) =>
       postNotification(notification, {
         type: SchedulableTriggerInputTypes.DATE,
-        date: fireAt,
+        date: Math.max(fireAt, Date.now() + MIN_SCHEDULE_DELAY_MS),
         channelId: notification.channel,
       }),
     listScheduledIds: async () =>

@@ -22,6 +22,7 @@ export function createNotifier(): Notifier {
     if ((await getPermissionStatus()) !== 'granted') return;
     const notification = new Notification(title, { body, tag: id, silent: channel === 'status' });
     notification.onclick = () => {
+      notification.close();
       window.focus();
       tapListeners.forEach((listener) => listener(target));
     };
@@ -43,6 +44,8 @@ export function createNotifier(): Notifier {
         return getPermissionStatus();
       },
     },
+    firesWhileClosed: false,
+    openExactAlarmSettings: null,
     show,
     async schedule(notification, fireAt) {
       cancelTimer(notification.id);

@@ -8,6 +8,7 @@ import { createAuthGateway } from './authGateway';
 import type { FirebaseClientFactory } from './clients';
 import { createEventServer } from './eventServer';
 import { createFamilyServer } from './familyServer';
+import { createReminderServer } from './reminderServer';
 
 export function createServerPorts(factory: FirebaseClientFactory): ServerPorts {
   // Auth must be initialised before the other clients, or their first requests carry no token.
@@ -32,6 +33,7 @@ export function createServerPorts(factory: FirebaseClientFactory): ServerPorts {
       account: createAccountServer(context),
       family: createFamilyServer(context),
       events: createEventServer(context),
+      reminders: createReminderServer(context),
       async close() {
         isClosed = true;
         if (firestore) await terminate(firestore);

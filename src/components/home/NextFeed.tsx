@@ -2,11 +2,17 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useDateFormatter } from '../../context/dateFormat';
-import { estimateNextFeed } from '../../domain/estimates/nextFeed';
+import { useReminderSettings } from '../../context/reminders';
+import { estimateNextFeed, type FeedMethod } from '../../domain/estimates/nextFeed';
 import type { RhythmHistory } from '../../domain/estimates/rhythmHistory';
 import { formatDuration } from '../../domain/time/duration';
 import { MINUTE_MS } from '../../domain/time/units';
 import { AppText } from '../../ui/AppText';
+
+const GAP_LABELS: Record<FeedMethod, string> = {
+  recentFeeds: 'about every',
+  dailyPattern: 'usual gap now',
+};
 
 /** Compares whole clock minutes, so the text agrees with the time shown beside it. */
 function formatCountdown(expectedAt: number, now: number): string {
@@ -18,7 +24,8 @@ function formatCountdown(expectedAt: number, now: number): string {
 
 export function NextFeed({ history, now }: { history: RhythmHistory; now: number }): ReactElement {
   const { formatTime } = useDateFormatter();
-  const estimate = estimateNextFeed('recentFeeds', history, now);
+  const { feedMethod } = useReminderSettings();
+  const estimate = estimateNextFeed(feedMethod, history, now);
 
   return (
     <View accessible testID="next-feed">
@@ -30,7 +37,9 @@ export function NextFeed({ history, now }: { history: RhythmHistory; now: number
             <AppText variant="label" tone="accent">
               {formatCountdown(estimate.expectedAt, now)}
             </AppText>
-            <AppText variant="hint">about every {formatDuration(estimate.gapMs)}</AppText>
+            <AppText variant="hint">
+              {GAP_LABELS[feedMethod]} {formatDuration(estimate.gapMs)}
+            </AppText>
           </View>
         </View>
       ) : (

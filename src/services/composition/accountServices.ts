@@ -8,6 +8,7 @@ import { type BedtimeService, openBedtimeService } from '../bedtime/bedtimeServi
 import { type MonitorService, openMonitorService } from '../monitor/monitorService';
 import { openPlaybackService, type PlaybackService } from '../playback/playbackService';
 import { openSoundLibrary, type SoundLibrary } from '../playback/soundLibrary';
+import { openReminderService, type ReminderService } from '../reminders/reminderService';
 import type { AccountScope } from '../scope';
 import type { Service } from '../service';
 import { openPersistedStore, type PersistedStore } from '../storage/persistedStore';
@@ -23,6 +24,7 @@ export interface AccountServices extends Service {
   playback: PlaybackService;
   monitor: MonitorService;
   bedtime: BedtimeService;
+  reminders: ReminderService;
 }
 
 export async function openAccountServices(scope: AccountScope): Promise<AccountServices> {
@@ -39,7 +41,10 @@ export async function openAccountServices(scope: AccountScope): Promise<AccountS
     }),
     openSoundLibrary(scope),
   ]);
-  const playback = await openPlaybackService({ ...scope, soundLibrary });
+  const [playback, reminders] = await Promise.all([
+    openPlaybackService({ ...scope, soundLibrary }),
+    openReminderService({ ...scope, babies }),
+  ]);
   const monitor = await openMonitorService({ ...scope, soundLibrary, playback });
   const bedtime = await openBedtimeService({ ...scope, babies, soundLibrary, playback, monitor });
 
@@ -51,6 +56,7 @@ export async function openAccountServices(scope: AccountScope): Promise<AccountS
     playback,
     monitor,
     bedtime,
-    ...combineServices([babies, soundLibrary, playback, monitor, bedtime]),
+    reminders,
+    ...combineServices([babies, soundLibrary, playback, monitor, bedtime, reminders]),
   };
 }

@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import type { AppNotification } from '../../../ports/notifier';
 import { createNotifier } from '../notifier';
@@ -31,6 +31,7 @@ const REMINDER: AppNotification = { ...STATUS, id: 'feed', channel: 'reminders' 
 
 beforeEach(() => {
   jest.clearAllMocks();
+  jest.useFakeTimers({ now: 0 });
   library.getPermissionsAsync.mockResolvedValue({ status: 'granted' });
 });
 
@@ -51,6 +52,32 @@ test('a reminder is scheduled for its date with sound', async () => {
     content: expect.objectContaining({ sound: true, sticky: false }),
   });
 });
+
+test('a date within the current second is postponed, since the system would reject it', async () => {
+  await createNotifier().schedule(REMINDER, 300);
+  expect(library.scheduleNotificationAsync.mock.calls[0][0].trigger).toMatchObject({ date: 2000 });
+});
+
+test.each([
+  [true, 'undetermined'],
+  [false, 'denied'],
+])('a denied permission with canAskAgain %s is reported as %s', async (canAskAgain, expected) => {
+  library.getPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain });
+  expect(await createNotifier().permission.getStatus()).toBe(expected);
+});
+
+test.each([30, 31])(
+  'the exact-alarm setting needs Android API level 31 (level %d)',
+  async (level) => {
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValueOnce(level);
+    await createNotifier().openExactAlarmSettings?.();
+    expect(jest.mocked(Linking.sendIntent).mock.calls).toEqual(
+      Platform.OS === 'android' && level === 31
+        ? [['android.settings.REQUEST_SCHEDULE_EXACT_ALARM']]
+        : [],
+    );
+  },
+);
 
 test('Android channels exist before the permission prompt', async () => {
   library.getPermissionsAsync.mockResolvedValue({ status: 'undetermined' });
