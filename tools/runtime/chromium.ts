@@ -11,6 +11,8 @@ const OFFLINE_ARGUMENTS = [
   '--disable-quic',
   '--disable-gpu',
   '--no-first-run',
+  // After a transport error, Firestore's client probes a public host to test the connection.
+  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
 ];
 
 export function getChromiumLaunchOptions(extraArguments: string[] = []): LaunchOptions {
