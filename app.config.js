@@ -4,6 +4,7 @@ const { description, version } = require('./package.json');
 
 const APPLICATION_ID = 'app.hushwren';
 const NIGHT_COLOR = '#070D24';
+const DUSK_COLOR = '#101A3F';
 const GOLD_COLOR = '#C9A566';
 
 const MICROPHONE_PURPOSE =
@@ -66,7 +67,7 @@ module.exports = ({ projectRoot }) => {
       adaptiveIcon: {
         foregroundImage: getImagePath('adaptive-icon.png'),
         monochromeImage: getImagePath('monochrome-icon.png'),
-        backgroundColor: NIGHT_COLOR,
+        backgroundColor: DUSK_COLOR,
       },
       permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
       blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
@@ -91,7 +92,7 @@ module.exports = ({ projectRoot }) => {
       ],
       [
         'expo-splash-screen',
-        { image: getImagePath('splash-icon.png'), imageWidth: 200, backgroundColor: NIGHT_COLOR },
+        { image: getImagePath('splash-icon.png'), imageWidth: 288, backgroundColor: NIGHT_COLOR },
       ],
       'expo-localization',
       [require('./config/withStorageSize'), { megabytes: 64 }],

@@ -1,9 +1,10 @@
 import { type PropsWithChildren, type ReactElement, useState } from 'react';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { COLORS, LAYOUT } from '../../src/constants/tokens';
 import { AppText } from '../../src/ui/AppText';
 import { Button } from '../../src/ui/Button';
+import { Icon } from '../../src/ui/Icon';
 import { Notice } from '../../src/ui/Notice';
 import type { DevAction } from './devActions';
 
@@ -15,12 +16,12 @@ const styles = StyleSheet.create({
     top: '42%',
     right: 0,
     width: LAYOUT.gutter,
-    paddingVertical: 8,
+    alignItems: 'center',
+    paddingVertical: 18,
     borderTopLeftRadius: 8,
     borderBottomLeftRadius: 8,
     backgroundColor: COLORS.cloud,
   },
-  handleText: { color: COLORS.muted, fontSize: 10, textAlign: 'center' },
   scrim: {
     position: 'absolute',
     inset: 0,
@@ -94,7 +95,7 @@ export function DevPanel({
         style={styles.handle}
         onPress={() => setIsOpen(true)}
       >
-        <Text style={styles.handleText}>{'D\nE\nV'}</Text>
+        <Icon name="construct-outline" size={12} tone="muted" />
       </Pressable>
       {isOpen && <DevMenu actions={actions} onClose={() => setIsOpen(false)} />}
     </View>

@@ -13,6 +13,7 @@ import { FamilyScreen } from '../screens/FamilyScreen';
 import { MonitorHistoryScreen } from '../screens/MonitorHistoryScreen';
 import { PrivacyScreen } from '../screens/PrivacyScreen';
 import { RecorderScreen } from '../screens/RecorderScreen';
+import { RemindersScreen } from '../screens/RemindersScreen';
 import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
 import { RoomTestScreen } from '../screens/RoomTestScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
@@ -72,6 +73,7 @@ export function MainNavigator(): ReactElement {
         />
         <Stack.Screen name="BabyProfile" getComponent={() => BabyProfileScreen} />
         <Stack.Screen name="Family" getComponent={() => FamilyScreen} />
+        <Stack.Screen name="Reminders" getComponent={() => RemindersScreen} />
       </Stack.Group>
       <Stack.Screen name="Recorder" getComponent={() => RecorderScreen} />
       <Stack.Screen name="RoomTest" getComponent={() => RoomTestScreen} />

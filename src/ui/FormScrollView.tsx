@@ -27,6 +27,7 @@ export function FormScrollView({
     <ScrollView
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
+      tabIndex={Platform.OS === 'web' ? 0 : undefined}
       indicatorStyle="white"
       contentContainerClassName="grow"
       onLayout={Platform.OS === 'ios' ? revealFocusedInput : undefined}
