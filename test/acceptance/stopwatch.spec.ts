@@ -82,7 +82,7 @@ test('a moved start and a note stay with the stopwatch on other tabs', async ({ 
   await getField(page, 'Note').fill('Rattle');
   await getButton(page, 'Back').click();
   await openTab(page, 'Sounds');
-  const bar = getButton(page, 'Play since 13:50. Open the stopwatch');
+  const bar = getButton(page, /^Play since 13:50/);
   await expect(bar).toContainText('00:10:00');
   await bar.click();
   await getButton(page, 'Stop').click();

@@ -52,19 +52,18 @@ export function useEditorTiming({
     void form.trigger(isEndChecked ? ['startAt', 'endAt'] : 'startAt');
   }
 
-  function changeStart(nextStartAt: number): void {
-    if (!stopwatch) {
-      // Without seconds, the duration of a new event matches the times that its rows show.
-      start.field.onChange(isSaved ? nextStartAt : floorToMinute(nextStartAt));
-      validateTimes();
-      return;
-    }
+  async function moveStopwatchStart(nextStartAt: number): Promise<void> {
     const message = findStopwatchStartError(nextStartAt, getContext());
-    if (message) form.setError('startAt', { message });
-    else
-      reportFailure(
-        stopwatchService.moveStart(nextStartAt).then(() => form.clearErrors(['startAt', 'endAt'])),
-      );
+    if (message) return form.setError('startAt', { message });
+    await stopwatchService.moveStart(nextStartAt);
+    form.clearErrors(['startAt', 'endAt']);
+  }
+
+  function changeStart(nextStartAt: number): void {
+    if (stopwatch) return reportFailure(moveStopwatchStart(nextStartAt));
+    // Without seconds, the duration of a new event matches the times that its rows show.
+    start.field.onChange(isSaved ? nextStartAt : floorToMinute(nextStartAt));
+    validateTimes();
   }
 
   function changeEnd(nextEndAt: number | null): void {
@@ -92,7 +91,8 @@ export function useEditorTiming({
       resumeTiming(side);
       resetTimedFields();
     } else if (source.stopwatchKind) {
-      const options = { side, startAt: startAt === source.content.startAt ? undefined : startAt };
+      const hasChosenStart = startAt !== source.content.startAt && !start.fieldState.invalid;
+      const options = { side, startAt: hasChosenStart ? startAt : undefined };
       void startStopwatch(source.stopwatchKind, options).then(
         (isRunning) => isRunning && resetTimedFields(),
       );

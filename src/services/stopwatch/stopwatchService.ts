@@ -30,9 +30,9 @@ export interface TimingOptions {
 }
 
 /** Deletes the saved event and restores its stopwatch, replacing one that was started since. */
-export type UndoSave = () => Promise<void>;
+type UndoSave = () => Promise<void>;
 
-export type FinishResult =
+type FinishResult =
   | { status: 'saved'; kind: TimedKind; content: EventContent; undo: UndoSave }
   /** The stopwatch is stopped and kept: it needs an amount, or the real end if it was forgotten. */
   | { status: 'needsInput'; kind: TimedKind }

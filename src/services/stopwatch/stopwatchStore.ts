@@ -14,7 +14,7 @@ import { openPersistedStore, type PersistedStore } from '../storage/persistedSto
 
 const CLOCK_CHECK_INTERVAL_MS = 2 * SECOND_MS;
 
-export interface StopwatchStore extends PersistedStore<Stopwatch | null> {
+interface StopwatchStore extends PersistedStore<Stopwatch | null> {
   /** Applies `transition` at the current time. Has no effect without a stopwatch. */
   applyTransition(transition: (stopwatch: Stopwatch, now: number) => Stopwatch): Promise<void>;
   /** Keeps the elapsed time when the clock is set back. */
