@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
 import { COLORS } from '../../constants/tokens';
-import { type Bar, BAR_CHART_HEIGHT, layOutBars } from './barLayout';
+import { BAR_CHART_HEIGHT, type BarData, layOutBars } from './barLayout';
 import { ChartCanvas } from './ChartCanvas';
 import { ChartTouchArea } from './ChartTouchArea';
 import { getRectanglePath } from './paths';
@@ -10,33 +10,24 @@ import { useChartWidth } from './useChartWidth';
 
 const SELECTION_RADIUS = 8;
 
-interface BarChartProps {
+interface BarChartProps extends BarData {
   /** For screen readers. */
   label: string;
-  bars: readonly Bar[];
   seriesColors: readonly string[];
-  average: number | null;
-  selectedIndex: number | null;
   onSelect: (index: number) => void;
 }
 
-export function BarChart({
-  label,
-  bars,
-  seriesColors,
-  average,
-  selectedIndex,
-  onSelect,
-}: BarChartProps): ReactElement {
+export function BarChart({ label, seriesColors, onSelect, ...data }: BarChartProps): ReactElement {
+  const { selectedIndex } = data;
   const width = useChartWidth();
-  const layout = layOutBars(bars, average, width);
+  const layout = layOutBars(data, width);
 
   return (
     <ChartTouchArea label={label} onPress={({ x }) => onSelect(layout.findIndexAt(x))}>
       <ChartCanvas width={width} height={BAR_CHART_HEIGHT} labels={layout.labels}>
         {selectedIndex !== null && (
           <Path
-            fill={COLORS.line}
+            fill={COLORS.selected}
             d={getRectanglePath(layout.getColumn(selectedIndex), SELECTION_RADIUS)}
           />
         )}

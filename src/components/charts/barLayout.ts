@@ -22,6 +22,12 @@ export interface Bar {
   label?: string;
 }
 
+export interface BarData {
+  bars: readonly Bar[];
+  average: number | null;
+  selectedIndex: number | null;
+}
+
 interface BarLayout {
   seriesPaths: string[];
   gridPath: string;
@@ -31,7 +37,7 @@ interface BarLayout {
   findIndexAt: (x: number) => number;
 }
 
-export function layOutBars(bars: readonly Bar[], average: number | null, width: number): BarLayout {
+export function layOutBars({ bars, average, selectedIndex }: BarData, width: number): BarLayout {
   const hasAxis = width / bars.length < MIN_LABELLED_COLUMN_WIDTH;
   const left = hasAxis ? VALUE_AXIS_WIDTH : 0;
   const plot = {
@@ -63,8 +69,9 @@ export function layOutBars(bars: readonly Bar[], average: number | null, width: 
   function listBarLabels({ values, totalText, label }: Bar, index: number): ChartLabel[] {
     const x = Math.min(getCenterX(index), width - HALF_LABEL_WIDTH);
     const dayLabels = label === undefined ? [] : [{ text: label, x, y: BAR_CHART_HEIGHT - 5 }];
-    const totalLabel = { text: totalText, x, y: axis.getY(getSum(values)) - 6, isEmphasized: true };
-    return hasAxis ? dayLabels : [...dayLabels, totalLabel];
+    if (hasAxis && index !== selectedIndex) return dayLabels;
+    const y = (hasAxis ? plot.y : axis.getY(getSum(values))) - 6;
+    return [...dayLabels, { text: totalText, x, y, isEmphasized: true }];
   }
 
   return {
@@ -75,10 +82,9 @@ export function layOutBars(bars: readonly Bar[], average: number | null, width: 
     averagePath: hasAxis && average !== null ? `M${left} ${axis.getY(average)}H${width}` : '',
     labels: [...bars.flatMap(listBarLabels), ...(hasAxis ? axis.labels : [])],
     getColumn: (index) => ({
+      ...(hasAxis ? plot : { y: 0, height: BAR_CHART_HEIGHT }),
       x: left + index * columnWidth,
-      y: 0,
       width: columnWidth,
-      height: hasAxis ? plot.y + plot.height + 4 : BAR_CHART_HEIGHT,
     }),
     findIndexAt: (x) => clampValue(Math.floor((x - left) / columnWidth), 0, bars.length - 1),
   };

@@ -1,4 +1,5 @@
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LAYOUT } from '../../constants/tokens';
 
@@ -7,7 +8,7 @@ const CARD_INSET = 17;
 
 /** The inner width of a card. It is computed, not measured, so a chart draws in its first render. */
 export function useChartWidth(): number {
-  const { width } = useSafeAreaFrame();
+  const { width } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
   return Math.min(width - left - right - 2 * LAYOUT.gutter, LAYOUT.columnWidth) - 2 * CARD_INSET;
 }

@@ -12,7 +12,6 @@ import {
   type Period,
   type PeriodStatistics,
 } from '../../domain/statistics/periodStatistics';
-import { describeNight } from '../../domain/totals/totalsText';
 import type { EventRange } from '../../services/sync/eventLog';
 import { AppText } from '../../ui/AppText';
 import { Notice } from '../../ui/Notice';
@@ -49,11 +48,12 @@ const ChartListContent = memo(function ChartListContent({
 
   return (
     <FlatList
-      data={[...chartIds, 'growth' as const]}
+      data={status === 'loading' ? [] : [...chartIds, 'growth' as const]}
       keyExtractor={(cardId) => cardId}
       renderItem={({ item }) => <View className="pb-3">{renderCard(item, statistics)}</View>}
       initialNumToRender={2}
       maxToRenderPerBatch={1}
+      windowSize={3}
       showsVerticalScrollIndicator={false}
       ListHeaderComponent={
         chartIds.length === 0 ? (
@@ -69,7 +69,7 @@ const ChartListContent = memo(function ChartListContent({
             )}
             {statistics.averagedDays.length > 0 && (
               <AppText variant="hint" className="px-1">
-                {describeAveraging(statistics.averagedDays)} {describeNight(today, format)}
+                {describeAveraging(statistics.averagedDays)}
               </AppText>
             )}
           </View>

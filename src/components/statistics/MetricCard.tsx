@@ -1,19 +1,19 @@
 import { memo, type ReactElement } from 'react';
 
 import { useDisplayFormat } from '../../context/displayFormat';
-import { getSum } from '../../domain/math/statistics';
 import { listDayLabels } from '../../domain/statistics/dayLabels';
-import { createMetrics, type Metric, type MetricId } from '../../domain/statistics/metrics';
+import { createMetrics, type MetricId } from '../../domain/statistics/metrics';
 import {
   describeMetricChart,
+  describeMetricPeriod,
   formatMetricNumber,
-  formatMetricValue,
   getMetricAverage,
   getMetricValue,
   listLoggedSeries,
 } from '../../domain/statistics/metricValues';
 import type { PeriodStatistics } from '../../domain/statistics/periodStatistics';
 import { joinDetails } from '../../domain/totals/displayFormat';
+import { describeNight } from '../../domain/totals/totalsText';
 import { BarChart } from '../charts/BarChart';
 import { ChartCard } from '../charts/ChartCard';
 import { SERIES_COLORS } from '../charts/seriesColors';
@@ -22,21 +22,6 @@ import { DaySelector } from './DaySelector';
 interface MetricCardProps {
   metricId: MetricId;
   statistics: PeriodStatistics;
-}
-
-function describePeriod(
-  metricId: MetricId,
-  metric: Metric,
-  { days, averagedDays }: PeriodStatistics,
-): string {
-  const average = getMetricAverage(metric, averagedDays);
-  const values = days.map((day) => getMetricValue(metric, day));
-  const hasTotal = metricId === 'bottle' || metricId === 'pumping';
-  return joinDetails([
-    average !== null && `Average ${formatMetricValue(metric, average)}`,
-    hasTotal && `${formatMetricValue(metric, getSum(values))} in all`,
-    metricId === 'longestSleep' && `${formatMetricValue(metric, Math.max(...values))} at most`,
-  ]);
 }
 
 export const MetricCard = memo(function MetricCard({
@@ -59,7 +44,10 @@ export const MetricCard = memo(function MetricCard({
     <ChartCard
       testID={`chart-${metricId}`}
       title={metric.title}
-      subtitle={describePeriod(metricId, metric, statistics)}
+      subtitle={joinDetails([
+        describeMetricPeriod(metric, statistics),
+        metricId === 'sleep' && describeNight(days[0].day, format),
+      ])}
       legend={series.flatMap(({ id, label }) => (label ? { label, color: SERIES_COLORS[id] } : []))}
     >
       <DaySelector

@@ -22,7 +22,7 @@ function describeFigure(
   { average, change }: WeekFigure,
   suffix = '',
 ): { value: string; note?: string } {
-  const value = `${average}${suffix}`;
+  const value = `${average.toFixed(1)}${suffix}`;
   if (change === null) return { value };
   return { value, note: change === 0 ? 'No change' : `${formatSignedNumber(change)}${suffix}` };
 }

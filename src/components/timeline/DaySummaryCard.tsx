@@ -7,7 +7,8 @@ import { formatDuration } from '../../domain/time/duration';
 import { getDayRhythm } from '../../domain/totals/dayRhythm';
 import type { DayTotals } from '../../domain/totals/dayTotals';
 import { joinDetails } from '../../domain/totals/displayFormat';
-import { describeFeeds, describeNursing, describePumping } from '../../domain/totals/totalsText';
+import { describeNursing, describePumping } from '../../domain/totals/totalsText';
+import { formatVolume } from '../../domain/units/volume';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { RhythmChart } from '../charts/RhythmChart';
@@ -21,6 +22,7 @@ export const DaySummaryCard = memo(function DaySummaryCard({
 }): ReactElement {
   const { volumeUnit } = usePreferences();
   const milkDetails = joinDetails([
+    totals.bottleMl > 0 && formatVolume(totals.bottleMl, volumeUnit),
     totals.nursingMs > 0 && describeNursing(totals),
     totals.pumpingMl > 0 && describePumping(totals, volumeUnit),
   ]);
@@ -30,7 +32,7 @@ export const DaySummaryCard = memo(function DaySummaryCard({
       <RhythmChart rows={[getDayRhythm(totals)]} rowHeight={RIBBON_HEIGHT} />
       <View className="flex-row flex-wrap justify-between gap-x-2">
         <AppText variant="hint" weight="bold" tone="feed">
-          {describeFeeds(totals, volumeUnit)}
+          {formatCount(totals.feedCount, 'feed')}
         </AppText>
         <AppText variant="hint" weight="bold" tone="sleep">
           {formatDuration(totals.sleepMs)} sleep

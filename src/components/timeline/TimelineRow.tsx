@@ -11,6 +11,9 @@ import { AppText } from '../../ui/AppText';
 import { Touchable } from '../../ui/Touchable';
 import { EventBadge } from '../events/EventBadge';
 
+/** A longer note is cut short here and read in the editor. */
+const MAX_LINE_COUNT = 4;
+
 interface TimelineRowProps {
   entry: TimelineEntry;
   isFirst: boolean;
@@ -25,7 +28,7 @@ export const TimelineRow = memo(function TimelineRow({
 }: TimelineRowProps): ReactElement {
   const navigation = useNavigation();
   const getAuthorName = useAuthorNames();
-  const { title, time, details } = describeEntry(entry, useDisplayFormat());
+  const { title, time, details, context } = describeEntry(entry, useDisplayFormat());
   const { event } = entry;
 
   return (
@@ -39,24 +42,25 @@ export const TimelineRow = memo(function TimelineRow({
       >
         <EventBadge kind={getEventKind(event)} size={36} />
         <View className="flex-1">
-          <AppText variant="label">{title}</AppText>
-          {details !== '' && <AppText variant="hint">{details}</AppText>}
-          {event.note !== null && (
-            <AppText variant="hint" tone="ink" numberOfLines={3}>
-              {event.note}
+          <View className="flex-row items-baseline gap-2">
+            <AppText variant="label" className="flex-1">
+              {title}
             </AppText>
-          )}
+            <AppText variant="small">{time}</AppText>
+          </View>
+          <View className="flex-row gap-2">
+            <AppText variant="hint" numberOfLines={MAX_LINE_COUNT} className="flex-1">
+              {[details, context, event.note].filter(Boolean).join('\n')}
+            </AppText>
+            <AppText variant="hint" numberOfLines={2} className="max-w-[40%] text-right">
+              by {getAuthorName(event.createdBy)}
+            </AppText>
+          </View>
           {entry.overlapsOtherSleep && (
             <AppText variant="hint" tone="accent">
               Overlaps another sleep, counted once
             </AppText>
           )}
-        </View>
-        <View className="max-w-[36%] items-end">
-          <AppText variant="small">{time}</AppText>
-          <AppText variant="hint" numberOfLines={1}>
-            by {getAuthorName(event.createdBy)}
-          </AppText>
         </View>
       </Touchable>
     </View>

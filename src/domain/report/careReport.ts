@@ -47,7 +47,7 @@ export function renderCareReport(report: CareReport, format: DisplayFormat): str
   const notes = [
     statistics.averagedDays.length > 0 ? describeAveraging(statistics.averagedDays) : '',
     `The last row ends at ${format.formatTime(printedAt)}.`,
-    describeNight(period.today, format),
+    `${describeNight(period.today, format)}.`,
     'The longest sleep counts on the day it ended.',
     `As logged by the family in ${APP_NAME}.`,
   ];

@@ -69,7 +69,7 @@ export function renderDailyTable(
     ...columns.map(({ title, unit }) => html`${title}<small>&nbsp;${unit}</small>`),
     html`Sleep (bars) and feeds (dots)<small class="hours">${hourLabels}</small>`,
   ];
-  return html`<table>
+  return html`<table class="days">
     ${renderTableHead(headings)}
     <tbody>
       ${days.map((day) => renderDayRow(day, columns, format))}

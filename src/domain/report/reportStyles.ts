@@ -77,8 +77,12 @@ export function renderStyles(): Markup {
     svg {
       display: block;
       width: 100%;
-      min-width: 130px;
+      overflow: visible;
       height: 9px;
+    }
+    .days td:last-child {
+      width: 26%;
+      padding-left: 14px;
     }
     .period {
       flex: none;

@@ -1,15 +1,22 @@
 import { getSum } from '../math/statistics';
 import { roundDecimal } from '../text/decimal';
 import type { DateFormatter } from '../time/dateFormatter';
+import { joinDetails } from '../totals/displayFormat';
 import type { Metric, MetricSeries } from './metrics';
-import { type DayStatistics, getDailyAverage, WEEK_DAY_COUNT } from './periodStatistics';
+import {
+  type DayStatistics,
+  getDailyAverage,
+  type PeriodStatistics,
+  WEEK_DAY_COUNT,
+} from './periodStatistics';
 
 export function getMetricValue({ series }: Metric, day: DayStatistics): number {
   return getSum(series.map(({ getValue }) => getValue(day)));
 }
 
-export function formatMetricNumber({ fractionDigits }: Metric, value: number): string {
-  return String(roundDecimal(value, fractionDigits));
+/** Keeps a trailing zero in a measurement ("14.0") but not in a count ("7"). */
+export function formatMetricNumber({ unit, fractionDigits }: Metric, value: number): string {
+  return unit === '' ? String(roundDecimal(value, fractionDigits)) : value.toFixed(fractionDigits);
 }
 
 export function formatMetricValue(metric: Metric, value: number): string {
@@ -29,6 +36,20 @@ export function listLoggedSeries(
   days: readonly DayStatistics[],
 ): MetricSeries[] {
   return series.filter(({ getValue }) => days.some((day) => getValue(day) > 0));
+}
+
+export function describeMetricPeriod(
+  metric: Metric,
+  { days, averagedDays }: PeriodStatistics,
+): string {
+  const average = getMetricAverage(metric, averagedDays);
+  const values = days.map((day) => getMetricValue(metric, day));
+  return joinDetails([
+    average !== null && `Average ${formatMetricValue(metric, average)}`,
+    metric.periodFigure === 'sum' && `${formatMetricValue(metric, getSum(values))} in all`,
+    metric.periodFigure === 'maximum' &&
+      `${formatMetricValue(metric, Math.max(...values))} at most`,
+  ]);
 }
 
 /** Describes a chart to a screen reader: every day of a week, or the extremes of a longer period. */

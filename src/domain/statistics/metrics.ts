@@ -34,6 +34,9 @@ export interface Metric {
   unit: string;
   fractionDigits: number;
   series: MetricSeries[];
+  /** A figure for the whole period that is given beside the daily average. */
+  periodFigure?: 'sum' | 'maximum';
+
   describeDay: (day: DayStatistics) => string;
 }
 
@@ -54,6 +57,7 @@ function createSleepMetrics({
     longestSleep: {
       ...hours,
       title: 'Longest sleep, hours',
+      periodFigure: 'maximum',
       series: [{ id: 'sleep', getValue: (day) => day.longestSleepMs / HOUR_MS }],
       describeDay: ({ longestSleep, longestSleepMs }) =>
         longestSleep
@@ -69,7 +73,11 @@ function createSleepMetrics({
 function createFeedMetrics({
   volumeUnit,
 }: DisplayFormat): Record<'feeds' | 'bottle' | 'nursing' | 'pumping', Metric> {
-  const volume = { unit: volumeUnit, fractionDigits: volumeUnit === 'ml' ? 0 : 1 };
+  const volume = {
+    unit: volumeUnit,
+    fractionDigits: volumeUnit === 'ml' ? 0 : 1,
+    periodFigure: 'sum' as const,
+  };
   return {
     feeds: {
       title: 'Feeds',

@@ -14,12 +14,11 @@ interface EntryText {
   time: string;
   /** Empty when the event has nothing but a time and a note. */
   details: string;
+  /** Relates the event to its day: the gap since the previous feed, or a sleep's share. */
+  context: string | null;
 }
 
-function listSleepDetails(
-  { event, dayShareMs }: TimelineEntry,
-  format: DisplayFormat,
-): OptionalText[] {
+function listSleepDetails(event: CareEvent, format: DisplayFormat): OptionalText[] {
   const endAt = event.endAt ?? event.startAt;
   const activeMs = getActiveDuration(event);
   const pausedMs = endAt - event.startAt - activeMs;
@@ -27,7 +26,6 @@ function listSleepDetails(
     formatDuration(activeMs),
     `until ${format.formatTime(endAt)}`,
     pausedMs >= MINUTE_MS && `awake ${formatDuration(pausedMs)}`,
-    dayShareMs !== null && `${formatDuration(dayShareMs)} on this day`,
   ];
 }
 
@@ -51,19 +49,22 @@ function listMeasurements(event: CareEvent, { growthSystem }: DisplayFormat): Op
   });
 }
 
-function listDetails(entry: TimelineEntry, format: DisplayFormat): OptionalText[] {
-  const { event, feedGapMs } = entry;
-  if (event.type === 'sleep') return listSleepDetails(entry, format);
+function listDetails(event: CareEvent, format: DisplayFormat): OptionalText[] {
+  if (event.type === 'sleep') return listSleepDetails(event, format);
   return [
     event.amountMl !== null && formatVolume(event.amountMl, format.volumeUnit),
     event.diaperKind && DIAPER_KIND_LABELS[event.diaperKind],
     event.dose,
     ...listSidesAndDuration(event),
     ...listMeasurements(event, format),
-    feedGapMs !== null &&
-      feedGapMs >= MINUTE_MS &&
-      `${formatDuration(feedGapMs)} after the last feed`,
   ];
+}
+
+function describeContext({ dayShareMs, feedGapMs }: TimelineEntry): string | null {
+  if (dayShareMs !== null) return `${formatDuration(dayShareMs)} of it on this day`;
+  return feedGapMs !== null && feedGapMs >= MINUTE_MS
+    ? `${formatDuration(feedGapMs)} after the last feed`
+    : null;
 }
 
 export function describeEntry(entry: TimelineEntry, format: DisplayFormat): EntryText {
@@ -74,6 +75,7 @@ export function describeEntry(entry: TimelineEntry, format: DisplayFormat): Entr
     time: startsOnEarlierDay
       ? `${format.formatDay(toDayKey(event.startAt), 'weekday')} ${time}`
       : time,
-    details: joinDetails(listDetails(entry, format)),
+    details: joinDetails(listDetails(event, format)),
+    context: describeContext(entry),
   };
 }

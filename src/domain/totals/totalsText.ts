@@ -39,7 +39,7 @@ export function describeSleep({ sleepMs, nightSleepMs }: DayTotals): string {
 
 export function describeNight(day: DayKey, { formatTime }: DateFormatter): string {
   const daytime = getDaytime(getDayInterval(day));
-  return `Night is ${formatTime(daytime.endAt)} to ${formatTime(daytime.startAt)}.`;
+  return `Night is ${formatTime(daytime.endAt)} to ${formatTime(daytime.startAt)}`;
 }
 
 export function describeDiapers({ diaperCount, diaperCountByKind }: DayTotals): string {
