@@ -17,7 +17,7 @@ export interface FamilyServer {
   createBaby(babyId: string, profile: BabyProfile, displayName: string): Promise<Family>;
   updateBaby(babyId: string, profile: BabyProfile): Promise<void>;
   createInvite(babyId: string): Promise<IssuedInvite>;
-  /** The result lists only the signed-in user among the members. */
+  /** Of the members, the result has only the signed-in user; the subscription delivers the rest. */
   joinWithInvite(code: string, displayName: string): Promise<Family>;
   removeMember(babyId: string, userId: string): Promise<void>;
   leaveBaby(babyId: string): Promise<void>;

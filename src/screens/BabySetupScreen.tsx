@@ -2,14 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { BrandHeader } from '../components/auth/BrandHeader';
 import { CreateOrJoinCard } from '../components/baby/CreateOrJoinCard';
 import { FamilyLookupState } from '../components/baby/FamilyLookupState';
 import { RemovalNotice } from '../components/baby/RemovalNotice';
 import { useBabyForm } from '../components/baby/useBabyForm';
 import { Screen } from '../components/common/Screen';
+import { AccountCard } from '../components/settings/AccountCard';
 import { useSignOut } from '../components/settings/useSignOut';
 import { useBabies } from '../context/babies';
-import { Button, IconButton } from '../ui/Button';
+import { Button } from '../ui/Button';
 
 export function BabySetupScreen(): ReactElement {
   const navigation = useNavigation();
@@ -18,20 +20,11 @@ export function BabySetupScreen(): ReactElement {
   const signOut = useSignOut();
 
   return (
-    <Screen
-      title="Welcome"
-      subtitle={isKnown ? 'Who are you caring for?' : undefined}
-      actions={
-        <IconButton
-          icon="person-outline"
-          label="Account"
-          onPress={() => navigation.navigate('Account')}
-        />
-      }
-    >
-      <RemovalNotice />
+    <Screen>
       {isKnown ? (
         <View className="grow gap-3">
+          <BrandHeader title="Welcome" subtitle="Who are you caring for?" />
+          <RemovalNotice />
           <CreateOrJoinCard babyForm={babyForm} />
         </View>
       ) : (
@@ -39,14 +32,17 @@ export function BabySetupScreen(): ReactElement {
           <FamilyLookupState />
         </View>
       )}
-      <View className="flex-row flex-wrap justify-center">
-        <Button variant="link" label="Sign out" onPress={signOut} />
-        <Button variant="link" label="Privacy" onPress={() => navigation.navigate('Privacy')} />
-        <Button
-          variant="link"
-          label="Delete my data"
-          onPress={() => navigation.navigate('DeleteData')}
-        />
+      <View>
+        <AccountCard onPress={() => navigation.navigate('Account')} />
+        <View className="flex-row flex-wrap justify-center">
+          <Button variant="link" label="Sign out" onPress={signOut} />
+          <Button variant="link" label="Privacy" onPress={() => navigation.navigate('Privacy')} />
+          <Button
+            variant="link"
+            label="Delete my data"
+            onPress={() => navigation.navigate('DeleteData')}
+          />
+        </View>
       </View>
     </Screen>
   );

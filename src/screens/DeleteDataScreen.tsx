@@ -12,6 +12,7 @@ import { useAccount } from '../context/account';
 import { useBabies } from '../context/babies';
 import { useSession } from '../context/session';
 import { describeDeletionOutcome } from '../domain/family/deletionOutcome';
+import { AppText } from '../ui/AppText';
 import { RowGroup } from '../ui/Card';
 import { requestConfirmation } from '../ui/dialog';
 
@@ -82,6 +83,9 @@ export function DeleteDataScreen(): ReactElement {
           ))}
         </RowGroup>
       )}
+      <AppText variant="hint" className="px-4 text-center">
+        If you also signed in on another phone, remove the app there to clear its copy.
+      </AppText>
     </Screen>
   );
 }

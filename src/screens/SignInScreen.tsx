@@ -13,6 +13,7 @@ import { Screen } from '../components/common/Screen';
 import { OfflineNotice } from '../components/request/OfflineNotice';
 import { RequestButton } from '../components/request/RequestButton';
 import { useServerAction } from '../components/request/useServerAction';
+import { APP_NAME } from '../constants/branding';
 import { useSession, useSessionState } from '../context/session';
 import { signInFormSchema } from '../domain/account/accountForms';
 import { Button } from '../ui/Button';
@@ -35,7 +36,7 @@ export function SignInScreen(): ReactElement {
   return (
     <Screen>
       <View className="grow justify-center gap-3">
-        <BrandHeader />
+        <BrandHeader title={APP_NAME} subtitle="Shared baby care. Quieter nights." />
         {end && <SessionEndNotice reason={end.reason} />}
         <OfflineNotice purpose="sign in" />
         <Card padding="horizontal" className="pb-1 pt-4">

@@ -99,7 +99,7 @@ for (const [provider, expectedName] of [
   test(`a token from ${provider} signs in under the provider's name`, async ({ openDevice }) => {
     const page = await openDevice();
     await getButton(page, `Continue with ${provider}`).click();
-    await getButton(page, 'Account').click();
+    await getButton(page, /^Account/).click();
     await expect(getField(page, 'Your name')).toHaveValue(expectedName);
   });
 }

@@ -1,12 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { useAccount } from '../../context/account';
 import { useBabies } from '../../context/babies';
+import { useDateFormatter } from '../../context/dateFormat';
 import { useToday } from '../../context/time';
 import { formatAge } from '../../domain/family/age';
 import type { Baby } from '../../domain/family/baby';
+import { formatStopwatchCaption } from '../../domain/stopwatch/stopwatchCaption';
+import type { OpenBaby } from '../../services/babies/openBaby';
 import { announceMessage } from '../../ui/announce';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
@@ -16,14 +20,21 @@ import { Touchable } from '../../ui/Touchable';
 import { Avatar } from '../family/Avatar';
 
 interface BabyOptionProps {
-  baby: Baby;
+  openBaby: OpenBaby;
   index: number;
   isActive: boolean;
   onPress: () => void;
 }
 
-function BabyOption({ baby, index, isActive, onPress }: BabyOptionProps): ReactElement {
+function BabyOption({
+  openBaby: { baby, services },
+  index,
+  isActive,
+  onPress,
+}: BabyOptionProps): ReactElement {
   const today = useToday();
+  const formatter = useDateFormatter();
+  const stopwatch = useStore(services.stopwatch.store);
   return (
     <Touchable
       role="radio"
@@ -35,6 +46,11 @@ function BabyOption({ baby, index, isActive, onPress }: BabyOptionProps): ReactE
       <View className="flex-1">
         <AppText variant="label">{baby.name}</AppText>
         <AppText variant="hint">{formatAge(baby.birthDate, today)}</AppText>
+        {stopwatch && (
+          <AppText variant="hint" tone="sleep" weight="semibold">
+            {formatStopwatchCaption(stopwatch, formatter)}
+          </AppText>
+        )}
       </View>
       {isActive && <Icon name="checkmark-circle" size={24} tone="accent" />}
     </Touchable>
@@ -72,13 +88,13 @@ export function BabySwitcherSheet({ isOpen, onClose }: BabySwitcherSheetProps): 
       }
     >
       <View role="radiogroup" aria-label="Baby" className="gap-2">
-        {babies.map(({ baby }, index) => (
+        {babies.map((openBaby, index) => (
           <BabyOption
-            key={baby.id}
-            baby={baby}
+            key={openBaby.baby.id}
+            openBaby={openBaby}
             index={index}
-            isActive={baby.id === activeBabyId}
-            onPress={() => selectBaby(baby)}
+            isActive={openBaby.baby.id === activeBabyId}
+            onPress={() => selectBaby(openBaby.baby)}
           />
         ))}
       </View>

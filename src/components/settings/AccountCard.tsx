@@ -12,12 +12,15 @@ import { Avatar } from '../family/Avatar';
 export function AccountCard({ onPress }: { onPress: () => void }): ReactElement {
   const { displayName, email, signInMethod } = useUser();
   return (
-    <Touchable aria-label={`Account: ${displayName}`} onPress={onPress}>
+    <Touchable onPress={onPress}>
       <Card padding="horizontal" className="flex-row items-center gap-3 py-3">
         <Avatar name={displayName} />
         <View className="flex-1">
+          <AppText variant="overline">Account</AppText>
           <AppText variant="label">{displayName}</AppText>
-          <AppText variant="hint">{email ?? SIGN_IN_METHOD_NAMES[signInMethod]}</AppText>
+          <AppText variant="hint" numberOfLines={1} ellipsizeMode="middle">
+            {email ?? SIGN_IN_METHOD_NAMES[signInMethod]}
+          </AppText>
         </View>
         <Icon name="chevron-forward" size={16} tone="muted" />
       </Card>

@@ -18,7 +18,7 @@ const emailField = z.pipe(
     error: 'Enter an address like name@example.com.',
   }),
 );
-const displayNameField = createNameField('Enter the name your family knows you by.');
+const displayNameField = createNameField('Enter your name or nickname.');
 
 export const signInFormSchema = z.object({
   email: emailField,
