@@ -1,4 +1,3 @@
-import type { CareEvent } from '../../src/domain/events/careEvent';
 import { careEventSchema } from '../../src/domain/events/eventSchema';
 import { decideEdit } from '../../src/domain/server/editDecision';
 import { RefusalError } from '../../src/domain/server/refusal';
