@@ -23,5 +23,9 @@ export default defineConfig({
     timezoneId: 'UTC',
     contextOptions: { reducedMotion: 'reduce' },
   },
-  projects: [{ name: 'acceptance', testDir: 'test/acceptance' }],
+  projects: [
+    { name: 'acceptance', testDir: 'test/acceptance' },
+    { name: 'screenshots', testDir: 'tools/screenshots' },
+    { name: 'bench', testDir: 'tools/bench', workers: 1, fullyParallel: false, timeout: 900_000 },
+  ],
 });
