@@ -6,11 +6,8 @@ import { PrintButton } from '../components/statistics/PrintButton';
 import { useDistinguishingName } from '../components/timeline/useDistinguishingName';
 import { useDateFormatter } from '../context/dateFormat';
 import { useToday } from '../context/time';
-import {
-  getFirstDay,
-  PERIOD_DAY_COUNTS,
-  WEEK_DAY_COUNT,
-} from '../domain/statistics/periodStatistics';
+import { getFirstDay, PERIOD_DAY_COUNTS } from '../domain/statistics/periodStatistics';
+import { WEEK_DAY_COUNT } from '../domain/totals/dayList';
 import { joinDetails } from '../domain/totals/displayFormat';
 import { SegmentedControl } from '../ui/SegmentedControl';
 

@@ -1,8 +1,4 @@
-import {
-  type NavigationProp,
-  type StaticScreenProps,
-  useNavigation,
-} from '@react-navigation/native';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { type ReactElement, useCallback, useState } from 'react';
 
 import { Screen } from '../components/common/Screen';
@@ -12,10 +8,12 @@ import { useToday } from '../context/time';
 import type { DayKey } from '../domain/time/calendarDay';
 
 /** Without a `day`, the screen shows today and follows it past midnight. */
-type TimelineParams = { day: DayKey } | undefined;
+type TimelineScreenProps = BottomTabScreenProps<
+  { Timeline: { day: DayKey } | undefined },
+  'Timeline'
+>;
 
-export function TimelineScreen({ route }: StaticScreenProps<TimelineParams>): ReactElement {
-  const navigation = useNavigation<NavigationProp<{ Timeline: TimelineParams }, 'Timeline'>>();
+export function TimelineScreen({ route, navigation }: TimelineScreenProps): ReactElement {
   const today = useToday();
   const [isMonthOpen, setIsMonthOpen] = useState(false);
 

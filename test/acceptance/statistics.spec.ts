@@ -15,8 +15,8 @@ const WEEK = [
   { feedCount: 2, wakeTime: '05:00', sleepHours: 5 },
 ];
 
-const getChart = (page: Page, chartId: string) =>
-  getButton(page.getByTestId(`chart-${chartId}`), /^Chart of/);
+const getChart = (page: Page, chartId: string) => page.getByTestId(`chart-${chartId}`);
+const getPlot = (chart: Locator) => getButton(chart, /^Chart of/);
 const getBarTotals = (chart: Locator) => chart.locator('text').filter({ hasText: /^[\d.]+$/ });
 
 /** Counts the shapes in the first series, which is drawn as one path. */
@@ -74,10 +74,11 @@ test('check 12: seven days give seven bars whose totals match the Timeline', asy
   expect(await countBars(sleepChart)).toBe(7);
   await expect(page.getByTestId('week-summary')).toContainText(/4\.5.*8\.5 h.*5\.5/);
 
-  const columnWidth = (await sleepChart.evaluate(({ clientWidth }) => clientWidth)) / WEEK.length;
+  const columnWidth =
+    (await getPlot(sleepChart).evaluate(({ clientWidth }) => clientWidth)) / WEEK.length;
   for (const [index, { feedCount, sleepHours }] of WEEK.entries()) {
-    await sleepChart.click({ position: { x: (index + 0.5) * columnWidth, y: 100 } });
-    await expect(page.getByTestId('chart-sleep')).toContainText(`${sleepHours} h sleep`);
+    await getPlot(sleepChart).click({ position: { x: (index + 0.5) * columnWidth, y: 100 } });
+    await expect(sleepChart).toContainText(`${sleepHours} h sleep`);
     await getButton(page, 'Open this day').click();
     await expect(page.getByTestId('day-totals').getByText(/feeds|sleep|diapers|ml/)).toHaveText([
       `${feedCount} feeds`,
@@ -118,7 +119,7 @@ test('30 days are charted at 320 px and print on one page', async ({ openDevice 
   await openTab(page, 'Statistics');
   await page.getByRole('radio', { name: '30 days' }).click();
   await expect.poll(() => countBars(getChart(page, 'sleep'))).toBe(30);
-  await expect(await scrollToChart(page, 'growth')).toHaveAccessibleName(/to 5\.55 kg$/);
+  await expect(getPlot(await scrollToChart(page, 'growth'))).toHaveAccessibleName(/to 5\.55 kg$/);
 
   await getButton(page, 'Print a summary of 30 days').click();
   const html = await page.getByTitle('Print preview').getAttribute('srcdoc');

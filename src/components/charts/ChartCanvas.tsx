@@ -20,7 +20,7 @@ interface ChartCanvasProps extends PropsWithChildren {
 /** Draws `children` and `labels`. It is hidden from screen readers, so its parent describes it. */
 export function ChartCanvas({ width, height, labels, children }: ChartCanvasProps): ReactElement {
   return (
-    <View aria-hidden style={{ pointerEvents: 'none' }}>
+    <View aria-hidden>
       <Svg width={width} height={height}>
         {children}
         {labels.map(({ x, y, text, anchor = 'middle', isEmphasized }, index) => (

@@ -1,5 +1,5 @@
 import { type PropsWithChildren, type ReactElement, useRef } from 'react';
-import type { GestureResponderEvent, View } from 'react-native';
+import { type GestureResponderEvent, View } from 'react-native';
 
 import { Touchable } from '../../ui/Touchable';
 import type { Point } from './paths';
@@ -24,13 +24,14 @@ export function ChartTouchArea({ label, onPress, children }: ChartTouchAreaProps
   }
 
   return (
-    <Touchable
-      ref={areaRef}
-      aria-label={label}
-      accessibilityHint="Shows the figures one by one below"
-      onPress={handlePress}
-    >
+    <View ref={areaRef} collapsable={false}>
       {children}
-    </Touchable>
+      <Touchable
+        aria-label={label}
+        accessibilityHint="Shows the figures one by one below"
+        onPress={handlePress}
+        className="absolute inset-0"
+      />
+    </View>
   );
 }

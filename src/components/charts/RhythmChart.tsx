@@ -7,7 +7,7 @@ import { clampValue } from '../../domain/math/clamp';
 import { type DayRhythm, listHourLabels } from '../../domain/totals/dayRhythm';
 import { ChartCanvas, type ChartLabel } from './ChartCanvas';
 import { getCirclePath, getRectanglePath, type Rectangle } from './paths';
-import { SERIES_COLORS } from './seriesColors';
+import { RHYTHM_SLEEP_COLOR } from './seriesColors';
 import { useChartWidth } from './useChartWidth';
 
 const AXIS_HEIGHT = 18;
@@ -84,7 +84,7 @@ export function RhythmChart({
         d={tracks.map((track) => getRectanglePath(track, CORNER_RADIUS)).join('')}
       />
       <Path
-        fill={SERIES_COLORS.sleep}
+        fill={RHYTHM_SLEEP_COLOR}
         d={rows.map((row, index) => getSleepPath(row, tracks[index])).join('')}
       />
       <Path

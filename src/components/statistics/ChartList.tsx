@@ -59,7 +59,7 @@ const ChartListContent = memo(function ChartListContent({
         chartIds.length === 0 ? (
           <EmptyPeriod today={today} dayCount={dayCount} status={status} />
         ) : (
-          <View className="gap-2 pb-2">
+          <View className="gap-3 pb-3">
             <WeekSummaryCard today={today} />
             {status === 'incomplete' && (
               <Notice

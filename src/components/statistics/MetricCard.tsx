@@ -13,7 +13,7 @@ import {
 } from '../../domain/statistics/metricValues';
 import type { PeriodStatistics } from '../../domain/statistics/periodStatistics';
 import { joinDetails } from '../../domain/totals/displayFormat';
-import { describeNight } from '../../domain/totals/totalsText';
+import { formatNightHours } from '../../domain/totals/totalsText';
 import { BarChart } from '../charts/BarChart';
 import { ChartCard } from '../charts/ChartCard';
 import { SERIES_COLORS } from '../charts/seriesColors';
@@ -46,7 +46,7 @@ export const MetricCard = memo(function MetricCard({
       title={metric.title}
       subtitle={joinDetails([
         describeMetricPeriod(metric, statistics),
-        metricId === 'sleep' && describeNight(days[0].day, format),
+        metricId === 'sleep' && `Night ${formatNightHours(days[0].day, format)}`,
       ])}
       legend={series.flatMap(({ id, label }) => (label ? { label, color: SERIES_COLORS[id] } : []))}
     >

@@ -4,19 +4,20 @@ import { COLORS } from '../../constants/tokens';
 import { useDateFormatter } from '../../context/dateFormat';
 import { clampValue } from '../../domain/math/clamp';
 import { listDayLabels } from '../../domain/statistics/dayLabels';
-import { type DayStatistics, WEEK_DAY_COUNT } from '../../domain/statistics/periodStatistics';
+import type { DayStatistics } from '../../domain/statistics/periodStatistics';
+import { WEEK_DAY_COUNT } from '../../domain/totals/dayList';
 import { getDayRhythm } from '../../domain/totals/dayRhythm';
 import { describeRhythm } from '../../domain/totals/totalsText';
 import { ChartCard } from '../charts/ChartCard';
 import { ChartTouchArea } from '../charts/ChartTouchArea';
 import { RhythmChart } from '../charts/RhythmChart';
-import { SERIES_COLORS } from '../charts/seriesColors';
+import { RHYTHM_SLEEP_COLOR } from '../charts/seriesColors';
 import { DaySelector } from './DaySelector';
 
 const WEEK_ROW_HEIGHT = 18;
 const MONTH_ROW_HEIGHT = 10;
 const LEGEND = [
-  { label: 'Sleep', color: SERIES_COLORS.sleep },
+  { label: 'Sleep', color: RHYTHM_SLEEP_COLOR },
   { label: 'Feed', color: COLORS.feed },
 ];
 

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useDateFormatter } from '../../context/dateFormat';
-import { getDayStart, shiftDay } from '../../domain/time/calendarDay';
+import { shiftDay } from '../../domain/time/calendarDay';
+import { describeSelectedDay } from '../../domain/timeline/calendarDays';
 import { joinDetails } from '../../domain/totals/displayFormat';
 import { announceMessage } from '../../ui/announce';
 import { AppText } from '../../ui/AppText';
@@ -24,14 +25,14 @@ export function TimelineHeader({
   isMonthOpen,
   onToggleMonth,
 }: TimelineHeaderProps): ReactElement {
-  const { formatDay, formatRelativeDay } = useDateFormatter();
+  const formatter = useDateFormatter();
   const babyName = useDistinguishingName();
-  const title = formatRelativeDay(selectedDay, getDayStart(today));
+  const { title, subtitle } = describeSelectedDay(selectedDay, today, formatter);
 
   function stepDay(dayCount: number): void {
     const day = shiftDay(selectedDay, dayCount);
     onSelect(day);
-    announceMessage(formatDay(day, 'long'));
+    announceMessage(formatter.formatDay(day, 'long'));
   }
 
   return (
@@ -57,7 +58,7 @@ export function TimelineHeader({
         <IconButton icon="chevron-back" label="Previous day" onPress={() => stepDay(-1)} />
         <IconButton icon="chevron-forward" label="Next day" onPress={() => stepDay(1)} />
       </View>
-      <AppText tone="muted">{joinDetails([formatDay(selectedDay, 'long'), babyName])}</AppText>
+      <AppText tone="muted">{joinDetails([subtitle, babyName])}</AppText>
     </View>
   );
 }

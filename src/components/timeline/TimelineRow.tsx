@@ -12,7 +12,7 @@ import { Touchable } from '../../ui/Touchable';
 import { EventBadge } from '../events/EventBadge';
 
 /** A longer note is cut short here and read in the editor. */
-const MAX_LINE_COUNT = 4;
+const MAX_LINE_COUNT = 3;
 
 interface TimelineRowProps {
   entry: TimelineEntry;
@@ -30,6 +30,7 @@ export const TimelineRow = memo(function TimelineRow({
   const getAuthorName = useAuthorNames();
   const { title, time, details, context } = describeEntry(entry, useDisplayFormat());
   const { event } = entry;
+  const [firstLine, ...otherLines] = [details, context, event.note].filter(Boolean);
 
   return (
     <View
@@ -50,12 +51,17 @@ export const TimelineRow = memo(function TimelineRow({
           </View>
           <View className="flex-row gap-2">
             <AppText variant="hint" numberOfLines={MAX_LINE_COUNT} className="flex-1">
-              {[details, context, event.note].filter(Boolean).join('\n')}
+              {firstLine}
             </AppText>
             <AppText variant="hint" numberOfLines={2} className="max-w-[40%] text-right">
               by {getAuthorName(event.createdBy)}
             </AppText>
           </View>
+          {otherLines.length > 0 && (
+            <AppText variant="hint" numberOfLines={MAX_LINE_COUNT}>
+              {otherLines.join('\n')}
+            </AppText>
+          )}
           {entry.overlapsOtherSleep && (
             <AppText variant="hint" tone="accent">
               Overlaps another sleep, counted once

@@ -9,7 +9,7 @@ import {
   type Period,
 } from '../statistics/periodStatistics';
 import type { DisplayFormat } from '../totals/displayFormat';
-import { describeNight } from '../totals/totalsText';
+import { formatNightHours } from '../totals/totalsText';
 import { renderDailyTable } from './dailyTable';
 import { renderGrowth, renderMedicines } from './healthTables';
 import { html, type Markup } from './markup';
@@ -47,7 +47,7 @@ export function renderCareReport(report: CareReport, format: DisplayFormat): str
   const notes = [
     statistics.averagedDays.length > 0 ? describeAveraging(statistics.averagedDays) : '',
     `The last row ends at ${format.formatTime(printedAt)}.`,
-    `${describeNight(period.today, format)}.`,
+    `Night is ${formatNightHours(period.today, format)}.`,
     'The longest sleep counts on the day it ended.',
     `As logged by the family in ${APP_NAME}.`,
   ];
@@ -61,8 +61,8 @@ export function renderCareReport(report: CareReport, format: DisplayFormat): str
       <body>
         ${renderHeader(report, format)}
         <h2>Feeds, sleep and diapers</h2>
-        ${renderDailyTable(statistics, format)}
         <p class="note">${notes.join(' ')}</p>
+        ${renderDailyTable(statistics, format)}
         <div class="columns">
           <section>
             <h2>Medicines</h2>

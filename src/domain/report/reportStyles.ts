@@ -89,7 +89,7 @@ export function renderStyles(): Markup {
       text-align: right;
     }
     .note {
-      margin-top: 4px;
+      margin: 4px 0;
     }
     .hours {
       display: flex;

@@ -1,14 +1,10 @@
 import { getSum } from '../math/statistics';
 import { roundDecimal } from '../text/decimal';
 import type { DateFormatter } from '../time/dateFormatter';
+import { WEEK_DAY_COUNT } from '../totals/dayList';
 import { joinDetails } from '../totals/displayFormat';
 import type { Metric, MetricSeries } from './metrics';
-import {
-  type DayStatistics,
-  getDailyAverage,
-  type PeriodStatistics,
-  WEEK_DAY_COUNT,
-} from './periodStatistics';
+import { type DayStatistics, getDailyAverage, type PeriodStatistics } from './periodStatistics';
 
 export function getMetricValue({ series }: Metric, day: DayStatistics): number {
   return getSum(series.map(({ getValue }) => getValue(day)));
@@ -19,7 +15,7 @@ export function formatMetricNumber({ unit, fractionDigits }: Metric, value: numb
   return unit === '' ? String(roundDecimal(value, fractionDigits)) : value.toFixed(fractionDigits);
 }
 
-export function formatMetricValue(metric: Metric, value: number): string {
+function formatMetricValue(metric: Metric, value: number): string {
   return `${formatMetricNumber(metric, value)} ${metric.unit}`.trim();
 }
 

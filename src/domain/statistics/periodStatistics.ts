@@ -3,10 +3,9 @@ import { getMean } from '../math/statistics';
 import { formatCount } from '../text/plural';
 import { type DayKey, getDayInterval, shiftDay } from '../time/calendarDay';
 import { sumDurations, type TimeInterval } from '../time/interval';
-import { listDays } from '../totals/dayList';
+import { listDays, WEEK_DAY_COUNT } from '../totals/dayList';
 import { computeDayTotals, type DayTotals, listSleepStretches } from '../totals/dayTotals';
 
-export const WEEK_DAY_COUNT = 7;
 export const PERIOD_DAY_COUNTS = [WEEK_DAY_COUNT, 30];
 
 /** The last `dayCount` days, `today` included. */
@@ -72,11 +71,10 @@ export function getDailyAverage(
   return days.length > 0 ? getMean(days.map(getValue)) : null;
 }
 
-/** Says which days an average over `averagedDays` covers. */
+/** Says which days the averages that follow the text cover. */
 export function describeAveraging(averagedDays: readonly DayStatistics[]): string {
-  const basis = `Averages of ${formatCount(averagedDays.length, 'day')}, leaving out today and days before logging began.`;
   const emptyDayCount = averagedDays.filter(({ eventCount }) => eventCount === 0).length;
-  return emptyDayCount === 0
-    ? basis
-    : `${basis} They include ${formatCount(emptyDayCount, 'day')} without records.`;
+  const emptyDaysText = emptyDayCount > 0 ? `, ${emptyDayCount} without records` : '';
+  const coverage = `Those below cover ${formatCount(averagedDays.length, 'day')}${emptyDaysText}.`;
+  return `Averages leave out today and days before logging began. ${coverage}`;
 }

@@ -2,13 +2,13 @@ import type { EventContent } from '../events/careEvent';
 import { roundDecimal } from '../text/decimal';
 import type { DayKey } from '../time/calendarDay';
 import { HOUR_MS } from '../time/units';
+import { WEEK_DAY_COUNT } from '../totals/dayList';
 import {
   computePeriodStatistics,
   type DayStatistics,
   getDailyAverage,
   getFirstDay,
   type Period,
-  WEEK_DAY_COUNT,
 } from './periodStatistics';
 
 /** A daily average, to one decimal place. */

@@ -4,23 +4,23 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 
 import type { EventContent } from '../events/careEvent';
 import { type DayKey, getDayInterval, getDayStart, shiftDay, toDayKey } from '../time/calendarDay';
-import { listDays } from '../totals/dayList';
+import type { DateFormatter } from '../time/dateFormatter';
+import { listDays, WEEK_DAY_COUNT } from '../totals/dayList';
 import { isEventOnDay } from '../totals/dayTotals';
-
-const DAYS_PER_WEEK = 7;
+import { joinDetails } from '../totals/displayFormat';
 
 export type DayMark = 'none' | 'records' | 'doctor';
 
 /** `firstWeekday` is 0 for Sunday and 1 for Monday. */
 export function listWeekDays(day: DayKey, firstWeekday: number): DayKey[] {
   const weekday = new Date(getDayStart(day)).getDay();
-  const offset = (weekday - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
-  return listDays(shiftDay(day, -offset), DAYS_PER_WEEK);
+  const offset = (weekday - firstWeekday + WEEK_DAY_COUNT) % WEEK_DAY_COUNT;
+  return listDays(shiftDay(day, -offset), WEEK_DAY_COUNT);
 }
 
 /** Moves `day` by `weekCount` weeks, but stops at `today` when coming from the past. */
 export function shiftWeek(day: DayKey, weekCount: number, today: DayKey): DayKey {
-  const shiftedDay = shiftDay(day, weekCount * DAYS_PER_WEEK);
+  const shiftedDay = shiftDay(day, weekCount * WEEK_DAY_COUNT);
   return day < today && shiftedDay > today ? today : shiftedDay;
 }
 
@@ -38,4 +38,18 @@ export function getDayMark(events: readonly EventContent[], day: DayKey): DayMar
   const dayEvents = events.filter((event) => isEventOnDay(event, interval));
   if (dayEvents.length === 0) return 'none';
   return dayEvents.some(({ type }) => type === 'doctor') ? 'doctor' : 'records';
+}
+
+/** Another year than that of `today` goes in the subtitle, as the title has no room for it. */
+export function describeSelectedDay(
+  day: DayKey,
+  today: DayKey,
+  { formatDay, formatRelativeDay }: DateFormatter,
+): { title: string; subtitle: string } {
+  const isNearToday = day >= shiftDay(today, -1) && day <= shiftDay(today, 1);
+  const year = day.slice(0, 4);
+  return {
+    title: isNearToday ? formatRelativeDay(day, getDayStart(today)) : formatDay(day, 'short'),
+    subtitle: joinDetails([formatDay(day, 'long'), !today.startsWith(year) && year]),
+  };
 }

@@ -30,16 +30,13 @@ export function describeSleep({ sleepMs, nightSleepMs }: DayTotals): string {
   // The day's part is the remainder after rounding, so that the three figures shown add up.
   const totalMs = floorToMinute(sleepMs);
   const nightMs = floorToMinute(nightSleepMs);
-  return joinDetails([
-    `${formatDuration(sleepMs)} sleep`,
-    totalMs > 0 && `night ${formatDuration(nightMs)}`,
-    totalMs > 0 && `day ${formatDuration(totalMs - nightMs)}`,
-  ]);
+  const parts = [`Night ${formatDuration(nightMs)}`, `day ${formatDuration(totalMs - nightMs)}`];
+  return `${formatDuration(totalMs)} sleep\n${joinDetails(parts)}`;
 }
 
-export function describeNight(day: DayKey, { formatTime }: DateFormatter): string {
+export function formatNightHours(day: DayKey, { formatTime }: DateFormatter): string {
   const daytime = getDaytime(getDayInterval(day));
-  return `Night is ${formatTime(daytime.endAt)} to ${formatTime(daytime.startAt)}`;
+  return `${formatTime(daytime.endAt)} to ${formatTime(daytime.startAt)}`;
 }
 
 export function describeDiapers({ diaperCount, diaperCountByKind }: DayTotals): string {

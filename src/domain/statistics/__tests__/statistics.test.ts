@@ -40,7 +40,7 @@ describe('averages', () => {
   test('say when they include a day without records', () => {
     const { averagedDays } = computeStatistics(buildFeeds([6, 0, 6, 1]));
     expect(describeAveraging(averagedDays)).toBe(
-      'Averages of 3 days, leaving out today and days before logging began. They include 1 day without records.',
+      'Averages leave out today and days before logging began. Those below cover 3 days, 1 without records.',
     );
   });
 
@@ -92,9 +92,9 @@ test('only what was logged is charted', () => {
   ]);
 });
 
-test('30 days are labelled weekly, counting back from today', () => {
+test('30 days get four labels, from the first day to today', () => {
   const labels = listDayLabels(computeStatistics(buildFeeds([1]), 30).days, FORMAT);
-  expect(labels.filter(Boolean)).toEqual(['18 Apr', '25 Apr', '2 May', '9 May', 'Today']);
+  expect(labels.filter(Boolean)).toEqual(['17 Apr', '26 Apr', '6 May', 'Today']);
 });
 
 test('a 30-day chart is described by its extremes and today', () => {

@@ -1,6 +1,13 @@
 import { buildEvent } from '../../../../test/support/buildEvent';
-import { buildSleep, getInstant, TODAY } from '../../totals/__tests__/fixtures';
-import { getDayMark, getMonthStart, listMonthDays, listWeekDays, shiftWeek } from '../calendarDays';
+import { buildSleep, FORMAT, getInstant, TODAY } from '../../totals/__tests__/fixtures';
+import {
+  describeSelectedDay,
+  getDayMark,
+  getMonthStart,
+  listMonthDays,
+  listWeekDays,
+  shiftWeek,
+} from '../calendarDays';
 
 test.each([
   [0, '2024-05-12'],
@@ -36,4 +43,11 @@ test('marks both days of a night’s sleep and the day of an appointment', () =>
     'doctor',
     'none',
   ]);
+});
+
+test('a day of another year has the year in its subtitle', () => {
+  expect(describeSelectedDay('2023-12-28', TODAY, FORMAT)).toEqual({
+    title: '28 Dec',
+    subtitle: expect.stringMatching(/28 December · 2023$/),
+  });
 });

@@ -56,7 +56,7 @@ describe('sleep', () => {
   test('is described with a night and a day that add up to the total', () => {
     const events = [buildSleep(getInstant('06:29:20'), getInstant('07:30:40'))];
     expect(describeSleep(computeDayTotals(events, TODAY))).toBe(
-      '1 h 1 min sleep · night 30 min · day 31 min',
+      '1 h 1 min sleep\nNight 30 min · day 31 min',
     );
   });
 });
