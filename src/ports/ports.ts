@@ -5,6 +5,7 @@ import type { AuthGateway } from './authGateway';
 import type { Backend } from './backend';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
+import type { FileExchange } from './fileExchange';
 import type { Haptics } from './haptics';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { Microphone } from './microphone';
@@ -28,6 +29,7 @@ export interface DevicePorts {
   notifier: Notifier;
   textSharing: TextSharing;
   printer: Printer;
+  fileExchange: FileExchange;
   audioOutput: AudioOutput;
   voiceRecorder: VoiceRecorder;
   microphone: Microphone;

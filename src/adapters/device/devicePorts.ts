@@ -6,6 +6,7 @@ import { createAppLifecycle } from './appLifecycle';
 import { createAudioOutput } from './audioOutput';
 import { createClock } from './clock';
 import { createConnectivity } from './connectivity';
+import { createFileExchange } from './fileExchange';
 import { createHaptics } from './haptics';
 import { getLocale } from './locale';
 import { createMicrophone } from './microphone';
@@ -27,6 +28,7 @@ export function createDevicePorts(): DevicePorts {
     notifier: createNotifier(),
     textSharing: createTextSharing(),
     printer: createPrinter(),
+    fileExchange: createFileExchange(),
     audioOutput: createAudioOutput(),
     voiceRecorder: createVoiceRecorder(),
     microphone: createMicrophone(),

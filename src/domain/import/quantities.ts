@@ -1,0 +1,55 @@
+import { parseDecimal } from '../text/decimal';
+import { toMillilitres, type VolumeUnit } from '../units/volume';
+import { type Cell, createCellError } from './columns';
+import { findByKeyword, foldText } from './keywords';
+
+const QUANTITY_PATTERN = /^([\d.,]+)(e[+-]?\d+)?\s*([a-z][a-z. ]*)?$/;
+const NO_VALUE_PATTERN = /^(|-|n\/a|null( [lr])?)$/i;
+/** In these units "1,200" is plausible as 1200. Above 9,999 only the decimal reading is. */
+const GROUPED_UNIT_PATTERN = /^(ml|min)/;
+
+const VOLUME_UNITS_BY_KEYWORD: Record<string, VolumeUnit> = {
+  ml: 'ml',
+  oz: 'oz',
+  floz: 'oz',
+  ounce: 'oz',
+  ounces: 'oz',
+};
+
+interface Quantity {
+  value: number;
+  unit: string;
+}
+
+export function hasValue({ text }: Cell): boolean {
+  return !NO_VALUE_PATTERN.test(text);
+}
+
+/** Reads a non-negative number. A unit in the cell overrides the unit of the column. */
+export function readQuantity(cell: Cell): Quantity | null {
+  if (!hasValue(cell)) return null;
+  const match = QUANTITY_PATTERN.exec(foldText(cell.text));
+  const [, digits = '', exponent = '', unit = cell.unit] = match ?? [];
+  const mayBeThousands =
+    digits.length === '1,200'.length && exponent === '' && GROUPED_UNIT_PATTERN.test(unit);
+  const result = parseDecimal(digits, { mayBeThousands });
+  if ('value' in result) return { value: Number(`${result.value}${exponent}`), unit };
+  if (result.error === 'ambiguousSeparator')
+    throw createCellError(cell, 'could be a decimal or thousands. Write it without a separator');
+  throw createCellError(cell, /^-\d/.test(cell.text) ? 'is negative' : 'is not a number');
+}
+
+export function readMillilitres(cell: Cell): number | null {
+  const quantity = readQuantity(cell);
+  if (!quantity) return null;
+  const unit = findByKeyword(VOLUME_UNITS_BY_KEYWORD, quantity.unit);
+  if (!unit) throw createCellError(cell, 'needs the unit ml or oz');
+  return toMillilitres(quantity.value, unit);
+}
+
+/** Gives "2,50ml" and "2.5 ML" one spelling, "2.5 ml". Other text, "1,000 IU" included, is kept. */
+export function normalizeQuantityText(text: string): string {
+  const [, digits = '', exponent = '', unit = ''] = QUANTITY_PATTERN.exec(foldText(text)) ?? [];
+  const result = parseDecimal(digits, { mayBeThousands: exponent === '' });
+  return ('value' in result ? `${Number(`${result.value}${exponent}`)} ${unit}` : text).trim();
+}
