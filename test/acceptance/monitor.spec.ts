@@ -22,8 +22,8 @@ import {
   stopMonitor,
 } from './support/monitor';
 
-/** One 100 ms frame of 16-bit audio at 16 kHz. */
-const FRAME_BYTE_COUNT = 3200;
+/** Firestore's read-only stream, which re-sends its queries when it reconnects. */
+const LISTEN_CHANNEL_PATH = '/google.firestore.v1.Firestore/Listen/channel';
 
 test.use({ launchOptions: getMicrophoneLaunchOptions() });
 
@@ -39,14 +39,16 @@ async function openMonitor(openDevice: OpenDevice, permissions = ['microphone', 
   return page;
 }
 
-/** Returns a function that gives the size of all request bodies and socket frames sent from now on. */
-function countSentBytes(page: Page) {
-  let byteCount = 0;
-  page.on('request', (request) => (byteCount += request.postDataBuffer()?.length ?? 0));
-  page.on('websocket', (socket) =>
-    socket.on('framesent', ({ payload }) => (byteCount += payload.length)),
-  );
-  return () => byteCount;
+/** Returns a list that collects every later request and socket, except the log's subscription. */
+function recordNetworkUse(page: Page) {
+  const entries: string[] = [];
+  page.on('request', (request) => {
+    const { protocol, pathname } = new URL(request.url());
+    if (protocol === 'blob:' || pathname === LISTEN_CHANNEL_PATH) return;
+    entries.push(`${request.method()} ${request.url()}`);
+  });
+  page.on('websocket', (socket) => entries.push(socket.url()));
+  return entries;
 }
 
 test('check 9: a cry starts the chosen sound, then cooldown, then listening, and no audio is sent', async ({
@@ -56,7 +58,7 @@ test('check 9: a cry starts the chosen sound, then cooldown, then listening, and
   const page = await openMonitor(openDevice);
   await getButton(page, /^Sound/).click();
   await page.getByRole('radio', { name: /^Ocean/ }).click();
-  const getSentByteCount = countSentBytes(page);
+  const networkUse = recordNetworkUse(page);
   await startListening(page);
 
   await expectMonitorState(page, 'Playing');
@@ -71,7 +73,7 @@ test('check 9: a cry starts the chosen sound, then cooldown, then listening, and
   await page.clock.fastForward('02:00');
   await expectMonitorState(page, 'Listening');
   await expect(getVisibleText(page, 'Played 15 min')).toBeVisible();
-  expect(getSentByteCount()).toBeLessThan(FRAME_BYTE_COUNT);
+  expect(networkUse).toEqual([expect.stringMatching(/^GET .*ocean.*\.wav/)]);
 });
 
 test('check 10: a denied microphone is explained and starts no session', async ({ openDevice }) => {

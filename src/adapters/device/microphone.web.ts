@@ -1,5 +1,6 @@
 import { ANALYSIS_SAMPLE_RATE, FRAME_SAMPLE_COUNT } from '../../domain/cry/frames';
 import type { Microphone } from '../../ports/microphone';
+import { closeAudioStream, openAudioStream } from './browserAudioStream';
 
 const PROCESSOR_NAME = 'microphone-capture';
 
@@ -21,13 +22,6 @@ registerProcessor('${PROCESSOR_NAME}', class extends AudioWorkletProcessor {
   }
 });`;
 
-// The browser's voice processing would level out the very loudness that the detector measures.
-const UNPROCESSED_AUDIO = {
-  autoGainControl: false,
-  echoCancellation: false,
-  noiseSuppression: false,
-};
-
 async function createCaptureNode(context: AudioContext): Promise<AudioWorkletNode> {
   const moduleUrl = URL.createObjectURL(new Blob([PROCESSOR_SOURCE], { type: 'text/javascript' }));
   try {
@@ -48,7 +42,7 @@ export function createMicrophone(): Microphone {
 
   async function close(): Promise<void> {
     const closingContext = context;
-    stream?.getTracks().forEach((track) => track.stop());
+    if (stream) closeAudioStream(stream);
     stream = null;
     context = null;
     await closingContext?.close();
@@ -57,7 +51,7 @@ export function createMicrophone(): Microphone {
   return {
     async open(onBuffer) {
       try {
-        stream = await navigator.mediaDevices.getUserMedia({ audio: UNPROCESSED_AUDIO });
+        stream = await openAudioStream();
         context = new AudioContext({ sampleRate: ANALYSIS_SAMPLE_RATE, latencyHint: 'playback' });
         const captureNode = await createCaptureNode(context);
         captureNode.port.onmessage = ({ data }: MessageEvent<Float32Array>) =>

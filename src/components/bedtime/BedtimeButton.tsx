@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useAccount } from '../../context/account';
 import { useActiveBaby } from '../../context/activeBaby';
@@ -10,12 +11,16 @@ import { reportFailure, showToast } from '../../ui/toast';
 import { Touchable } from '../../ui/Touchable';
 import { useStartStopwatch } from '../stopwatch/useStartStopwatch';
 
+/** In a narrower window the text would squeeze the baby's name beside it. */
+const MINIMUM_WIDTH_FOR_TEXT = 360;
+
 export function BedtimeButton(): ReactElement | null {
   const { bedtime } = useAccount();
   const { baby, services } = useActiveBaby();
   const navigation = useNavigation();
   const startStopwatch = useStartStopwatch();
   const isBedtimeRunning = useIsBedtimeRunning();
+  const { width } = useWindowDimensions();
   if (isBedtimeRunning) return null;
 
   async function beginBedtime(): Promise<void> {
@@ -31,6 +36,7 @@ export function BedtimeButton(): ReactElement | null {
 
   return (
     <Touchable
+      aria-label="Bedtime"
       accessibilityHint="Starts the sleep stopwatch, the bedtime sound and the cry monitor"
       className="h-touch flex-row items-center gap-1.5 rounded-full border border-sleep/40 bg-sleep/10 px-3.5"
       onPress={() =>
@@ -38,9 +44,11 @@ export function BedtimeButton(): ReactElement | null {
       }
     >
       <Icon name="moon-outline" size={18} tone="sleep" />
-      <AppText variant="small" weight="bold" tone="sleep">
-        Bedtime
-      </AppText>
+      {width >= MINIMUM_WIDTH_FOR_TEXT && (
+        <AppText variant="small" weight="bold" tone="sleep">
+          Bedtime
+        </AppText>
+      )}
     </Touchable>
   );
 }

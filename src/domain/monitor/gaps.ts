@@ -31,7 +31,12 @@ export function setGapReason(
   reason: GapReason | null,
   changedAt: number,
 ): MonitorSession {
-  if (reason === getOpenGap(session)?.reason) return session;
+  const openGap = getOpenGap(session);
+  if (reason === openGap?.reason) return session;
+  if (reason === 'permission' && openGap?.reason === 'noInput') {
+    // A revoked permission first shows as missing input, so this is the same gap.
+    return { ...session, gaps: [...session.gaps.slice(0, -1), { ...openGap, reason }] };
+  }
   const closedSession = closeGap(session, changedAt);
   if (reason === null) return closedSession;
   const gaps = [...closedSession.gaps, { reason, startedAt: changedAt, endedAt: null }];

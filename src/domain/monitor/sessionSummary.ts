@@ -2,7 +2,7 @@ import { formatCount } from '../text/plural';
 import { formatDuration } from '../time/duration';
 import type { CryEvent, Gap, GapReason, MonitorSession } from './monitorSession';
 
-export interface SessionSummary {
+interface SessionSummary {
   durationMs: number;
   cryCount: number;
   lullabyCount: number;

@@ -2,7 +2,7 @@ import type { FrameVerdict } from '../cry/cryDetector';
 import type { PauseReason } from './monitorSession';
 import { COOLDOWN_MS, type MonitorStatus } from './monitorState';
 
-export interface StatusText {
+interface StatusText {
   title: string;
   detail: string;
 }

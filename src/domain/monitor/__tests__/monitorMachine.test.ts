@@ -124,6 +124,14 @@ describe('gaps', () => {
     expect(driver.getStatus()).toEqual({ kind: 'paused', reason });
   });
 
+  it('lists one gap when missing input turns out to be a revoked permission', () => {
+    driver.skipTime(5 * SECOND_MS);
+    driver.setConditions({ hasPermission: false });
+    expect(driver.state.session.gaps).toEqual([
+      { reason: 'permission', startedAt: START_TIME, endedAt: null },
+    ]);
+  });
+
   it('says until when another sound of the app keeps it from listening', () => {
     driver.setConditions({ sound: RAIN });
     driver.feedSignal(5 * SECOND_MS, true);
