@@ -1,21 +1,15 @@
 const { join, relative } = require('node:path');
 
+const { listBlockedPermissions } = require('./config/blockedPermissions');
 const { description, version } = require('./package.json');
 
-const APPLICATION_ID = 'app.hushwren';
+const DEFAULT_APPLICATION_ID = 'app.hushwren';
 const NIGHT_COLOR = '#070D24';
 const DUSK_COLOR = '#101A3F';
 const GOLD_COLOR = '#C9A566';
 
 const MICROPHONE_PURPOSE =
   'Hushwren uses the microphone to hear crying and to record your voice. Audio never leaves this phone.';
-
-/** Added by libraries and Expo's template for features that the app does not use. */
-const UNUSED_ANDROID_PERMISSIONS = [
-  'android.permission.READ_EXTERNAL_STORAGE',
-  'android.permission.WRITE_EXTERNAL_STORAGE',
-  'android.permission.SYSTEM_ALERT_WINDOW',
-];
 
 function readSettings() {
   const { env } = process;
@@ -40,8 +34,19 @@ function listSignInPlugins({ googleIosClientId }) {
   return [['@react-native-google-signin/google-signin', { iosUrlScheme }]];
 }
 
+/** Installed libraries add both unconditionally, and a free Apple account can sign neither. */
+function listUnusedEntitlements({ isAppleSignInEnabled, isRemotePushEnabled }) {
+  return [
+    ...(isAppleSignInEnabled ? [] : ['com.apple.developer.applesignin']),
+    ...(isRemotePushEnabled ? [] : ['aps-environment']),
+  ];
+}
+
 module.exports = ({ projectRoot }) => {
   const settings = readSettings();
+  const { isAppleSignInEnabled } = settings.socialSignIn;
+  const isRemotePushEnabled = process.env.REMOTE_PUSH === 'true';
+  const applicationId = process.env.APPLICATION_ID || DEFAULT_APPLICATION_ID;
   const getImagePath = (name) => relative(projectRoot, join(__dirname, 'assets/images', name));
 
   return {
@@ -56,13 +61,13 @@ module.exports = ({ projectRoot }) => {
     primaryColor: GOLD_COLOR,
     icon: getImagePath('icon.png'),
     ios: {
-      bundleIdentifier: APPLICATION_ID,
+      bundleIdentifier: applicationId,
       supportsTablet: true,
-      usesAppleSignIn: settings.socialSignIn.isAppleSignInEnabled,
+      usesAppleSignIn: isAppleSignInEnabled,
       config: { usesNonExemptEncryption: false },
     },
     android: {
-      package: APPLICATION_ID,
+      package: applicationId,
       allowBackup: false,
       adaptiveIcon: {
         foregroundImage: getImagePath('adaptive-icon.png'),
@@ -70,10 +75,14 @@ module.exports = ({ projectRoot }) => {
         backgroundColor: DUSK_COLOR,
       },
       permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-      blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
+      blockedPermissions: listBlockedPermissions({ isRemotePushEnabled }),
     },
     web: { output: 'single', favicon: getImagePath('favicon.png'), themeColor: NIGHT_COLOR },
     plugins: [
+      [
+        require('./config/withoutEntitlements'),
+        { keys: listUnusedEntitlements({ isAppleSignInEnabled, isRemotePushEnabled }) },
+      ],
       [
         'expo-audio',
         {
@@ -88,13 +97,16 @@ module.exports = ({ projectRoot }) => {
           icon: getImagePath('notification-icon.png'),
           color: GOLD_COLOR,
           defaultChannel: 'reminders',
+          enableBackgroundRemoteNotifications: isRemotePushEnabled,
         },
       ],
       [
         'expo-splash-screen',
         { image: getImagePath('splash-icon.png'), imageWidth: 288, backgroundColor: NIGHT_COLOR },
       ],
-      'expo-localization',
+      // The app is in English, so a right-to-left phone must not mirror its layout.
+      ['expo-localization', { supportsRTL: false }],
+      [require('./config/withAccentColor'), { color: GOLD_COLOR }],
       [require('./config/withStorageSize'), { megabytes: 64 }],
       ...listSignInPlugins(settings.socialSignIn),
     ],

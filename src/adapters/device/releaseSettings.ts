@@ -2,11 +2,17 @@ import Constants from 'expo-constants';
 
 import type { createSocialTokenProviders } from '../social/socialTokenProviders';
 
-const FIREBASE_KEYS = ['apiKey', 'authDomain', 'projectId', 'appId'] as const;
+const FIREBASE_SETTINGS = [
+  { option: 'apiKey', variableName: 'FIREBASE_API_KEY' },
+  { option: 'authDomain', variableName: 'FIREBASE_AUTH_DOMAIN' },
+  { option: 'projectId', variableName: 'FIREBASE_PROJECT_ID' },
+  { option: 'appId', variableName: 'FIREBASE_APP_ID' },
+] as const;
 
 interface ReleaseSettings {
-  firebase: Partial<Record<(typeof FIREBASE_KEYS)[number], string>>;
+  firebase: Partial<Record<(typeof FIREBASE_SETTINGS)[number]['option'], string>>;
   socialSignIn: Parameters<typeof createSocialTokenProviders>[0];
+  /** Named as in `.env`. */
   missingFirebaseKeys: string[];
 }
 
@@ -17,6 +23,8 @@ export function readReleaseSettings(): ReleaseSettings {
   return {
     firebase,
     socialSignIn,
-    missingFirebaseKeys: FIREBASE_KEYS.filter((key) => !firebase[key]),
+    missingFirebaseKeys: FIREBASE_SETTINGS.filter(({ option }) => !firebase[option]).map(
+      ({ variableName }) => variableName,
+    ),
   };
 }
