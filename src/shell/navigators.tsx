@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
+import { Platform } from 'react-native';
 
 import { MOTION_MS } from '../constants/tokens';
 import { useActiveBaby } from '../context/activeBaby';
@@ -10,6 +11,7 @@ import { BabySetupScreen } from '../screens/BabySetupScreen';
 import { DeleteDataScreen } from '../screens/DeleteDataScreen';
 import { EventEditorScreen } from '../screens/EventEditorScreen';
 import { FamilyScreen } from '../screens/FamilyScreen';
+import { ImportScreen } from '../screens/ImportScreen';
 import { MonitorHistoryScreen } from '../screens/MonitorHistoryScreen';
 import { PrivacyScreen } from '../screens/PrivacyScreen';
 import { RecorderScreen } from '../screens/RecorderScreen';
@@ -19,16 +21,33 @@ import { RoomTestScreen } from '../screens/RoomTestScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { SignUpScreen } from '../screens/SignUpScreen';
-import { renderInCrashBoundary } from './CrashBoundary';
+import { Sky } from '../ui/Sky';
+import { CrashBoundary } from './CrashBoundary';
 import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
 // `getComponent` defers the evaluation of a screen's modules until the screen first opens.
 const Stack = createNativeStackNavigator<StackParamList>();
 
+/** iOS keeps the lower screen visible during a transition, so the upper one needs its own sky. */
+function renderScene(props: ComponentProps<typeof CrashBoundary>): ReactElement {
+  return (
+    <>
+      {Platform.OS === 'ios' && <Sky />}
+      <CrashBoundary {...props} />
+    </>
+  );
+}
+
 const STACK_PROPS = {
-  screenLayout: renderInCrashBoundary,
-  screenOptions: { headerShown: false, animation: 'fade', animationDuration: MOTION_MS.fadeIn },
+  screenLayout: renderScene,
+  screenOptions: {
+    headerShown: false,
+    animation: 'fade',
+    animationDuration: MOTION_MS.fadeIn,
+    // A back swipe from anywhere, the default on iOS 26, would compete with sliders.
+    fullScreenGestureEnabled: false,
+  },
 } as const;
 
 /** Available with or without a baby. */
@@ -74,6 +93,7 @@ export function MainNavigator(): ReactElement {
         <Stack.Screen name="BabyProfile" getComponent={() => BabyProfileScreen} />
         <Stack.Screen name="Family" getComponent={() => FamilyScreen} />
         <Stack.Screen name="Reminders" getComponent={() => RemindersScreen} />
+        <Stack.Screen name="Import" getComponent={() => ImportScreen} />
       </Stack.Group>
       <Stack.Screen name="Recorder" getComponent={() => RecorderScreen} />
       <Stack.Screen name="RoomTest" getComponent={() => RoomTestScreen} />

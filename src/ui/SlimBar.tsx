@@ -17,7 +17,7 @@ export function SlimBar({ label, onPress, actions, children }: SlimBarProps): Re
     <View className="border-t border-line bg-dusk">
       <View className="w-full max-w-column flex-row items-center self-center pr-2">
         <Touchable
-          aria-label={label}
+          accessibilityHint={label}
           onPress={onPress}
           className="min-h-touch flex-1 flex-row items-center gap-3 pl-4 pr-2"
         >

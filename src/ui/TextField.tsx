@@ -1,9 +1,9 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
-import { COLORS } from '../constants/tokens';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
+import { INPUT_COLORS } from './inputColors';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -40,10 +40,8 @@ export function TextField({
       >
         <TextInput
           aria-label={label}
-          keyboardAppearance="dark"
+          {...INPUT_COLORS}
           maxFontSizeMultiplier={2}
-          placeholderTextColor={COLORS.muted}
-          selectionColor={COLORS.gold}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           // No line height: iOS draws single-line input text off centre when one is set.
           className="min-h-touch min-w-0 flex-1 p-3 font-regular text-[17px] text-ink web:outline-none"

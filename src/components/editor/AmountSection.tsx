@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { TextInput, View } from 'react-native';
 
-import { COLORS } from '../../constants/tokens';
 import { usePreferences } from '../../context/account';
 import { usePorts } from '../../context/app';
 import { AMOUNT_STEPS, stepAmount } from '../../domain/editor/quantities';
@@ -11,6 +10,7 @@ import { AppText } from '../../ui/AppText';
 import { IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { FieldError } from '../../ui/FieldError';
+import { INPUT_COLORS } from '../../ui/inputColors';
 import type { SectionProps } from './sectionProps';
 
 export function AmountSection({ editor }: SectionProps): ReactElement {
@@ -41,12 +41,10 @@ export function AmountSection({ editor }: SectionProps): ReactElement {
           aria-label={`Amount in ${unit}`}
           inputMode="decimal"
           enterKeyHint="done"
-          keyboardAppearance="dark"
+          {...INPUT_COLORS}
           selectTextOnFocus
           maxFontSizeMultiplier={1.15}
           placeholder="0"
-          placeholderTextColor={COLORS.muted}
-          selectionColor={COLORS.gold}
           className={`min-h-[68px] min-w-0 flex-1 rounded-xl border bg-night/50 font-bold text-[40px] text-ink web:outline-none ${error ? 'border-danger' : 'border-outline focus:border-accent'}`}
           style={{ textAlign: 'center' }}
           value={value}
