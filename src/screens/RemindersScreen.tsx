@@ -19,7 +19,7 @@ export function RemindersScreen(): ReactElement {
       {connection === 'offline' && (
         <Notice
           icon="cloud-offline-outline"
-          message="You are offline. Reminders still work, but they cannot follow what others log."
+          message="You are offline. Reminders still work, from the records on this device."
         />
       )}
       <NextRemindersCard />

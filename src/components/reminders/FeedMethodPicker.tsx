@@ -15,12 +15,12 @@ import { useUpdateReminderSettings } from './useUpdateReminderSettings';
 const GROUP_LABEL = 'Estimate from';
 
 const METHOD_TEXTS: Record<FeedMethod, { label: string; description: string }> = {
-  recentFeeds: { label: 'Recent feeds', description: 'The average gap of the last six feeds' },
-  dailyPattern: { label: 'Daily pattern', description: 'The usual gap at this time of day' },
+  recentFeeds: { label: 'Recent feeds', description: 'Average gap of the last 6 feeds' },
+  dailyPattern: { label: 'Daily pattern', description: 'Usual gap at this time of day' },
 };
 
 function formatAccuracy(errorMs: number | null): string {
-  if (errorMs === null) return 'Too few feeds last week to compare';
+  if (errorMs === null) return 'Too few feeds to rate it yet';
   const error = formatElapsed(errorMs);
   return `Typically ${error === null ? 'on time' : `${error} off`} last week`;
 }

@@ -8,15 +8,15 @@ import { estimateNextFeed } from '../../domain/estimates/nextFeed';
 import { toRhythmHistory } from '../../domain/estimates/rhythmHistory';
 import { MAX_FEED_LEAD_MIN } from '../../domain/reminders/reminderSettings';
 import { RowGroup } from '../../ui/Card';
-import { SwitchRow } from '../../ui/SwitchRow';
 import { SliderRow } from '../monitor/SliderRow';
 import { FeedMethodPicker } from './FeedMethodPicker';
+import { ReminderSwitch } from './ReminderSwitch';
 import { useUpdateReminderSettings } from './useUpdateReminderSettings';
 
 const LEAD_STEP_MIN = 5;
 
 export function FeedReminderCard(): ReactElement {
-  const { feedOn, feedLeadMin, feedMethod } = useReminderSettings();
+  const { feedLeadMin, feedMethod } = useReminderSettings();
   const updateSettings = useUpdateReminderSettings();
   const { formatTime } = useDateFormatter();
   const events = useRecentEvents();
@@ -25,15 +25,14 @@ export function FeedReminderCard(): ReactElement {
 
   return (
     <RowGroup title="Feeds">
-      <SwitchRow
+      <ReminderSwitch
+        setting="feedOn"
         label="Next-feed reminder"
         hint={
           estimate
             ? `Next feed around ${formatTime(estimate.expectedAt)}`
-            : 'Not enough data: it needs three feeds within two days'
+            : 'Not enough data: log three feeds'
         }
-        value={feedOn}
-        onChange={(isOn) => updateSettings({ feedOn: isOn })}
       />
       <SliderRow
         label="Lead time"

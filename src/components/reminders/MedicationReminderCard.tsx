@@ -12,10 +12,9 @@ import { isMedicineMuted } from '../../domain/reminders/reminderSettings';
 import { IconButton } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
-import { SwitchRow } from '../../ui/SwitchRow';
 import { reportFailure } from '../../ui/toast';
 import { EventBadge } from '../events/EventBadge';
-import { useUpdateReminderSettings } from './useUpdateReminderSettings';
+import { ReminderSwitch } from './ReminderSwitch';
 
 function formatDoseStatus({ interval, isLogged }: ExpectedDose, now: number): string {
   if (interval.startAt > now) return 'from tomorrow';
@@ -49,18 +48,15 @@ function MedicineRow({ dose, now }: { dose: ExpectedDose; now: number }): ReactE
 }
 
 export function MedicationReminderCard(): ReactElement {
-  const { medOn } = useReminderSettings();
-  const updateSettings = useUpdateReminderSettings();
   const now = useNow();
   const doses = listRecurringMedicines(useRecentEvents(), now);
 
   return (
     <RowGroup title="Medicines">
-      <SwitchRow
+      <ReminderSwitch
+        setting="medOn"
         label="Medication reminder"
-        hint={`If a dose is not logged ${DOSE_DELAY_MIN} min after its usual time`}
-        value={medOn}
-        onChange={(isOn) => updateSettings({ medOn: isOn })}
+        hint={`When a dose is ${DOSE_DELAY_MIN} min late`}
       />
       {doses.map((dose) => (
         <MedicineRow key={dose.medicineName} dose={dose} now={now} />
@@ -69,7 +65,7 @@ export function MedicationReminderCard(): ReactElement {
         <ListRow
           leading={<EventBadge kind="medication" />}
           title="No recurring medicines"
-          subtitle="One appears here when it is logged on two of the last three days."
+          subtitle="Shown once logged on two of the last three days"
         />
       )}
     </RowGroup>

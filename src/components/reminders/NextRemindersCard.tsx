@@ -42,14 +42,14 @@ function NextReminder({ next, following }: { next: Reminder; following?: Reminde
       </AppText>
       {following && (
         <AppText variant="hint">
-          Then {getSubjectLabel(following)} · {formatDayAndTime(following.fireAt, now)}
+          Then: {getSubjectLabel(following)} · {formatDayAndTime(following.fireAt, now)}
         </AppText>
       )}
     </>
   );
 }
 
-/** Has one height in all states, so a switch below it does not move under the thumb. */
+/** The minimum height keeps a switch below from moving when it changes this card. */
 export function NextRemindersCard(): ReactElement {
   const upcoming = useUpcomingReminders();
   const next = upcoming.at(0);
