@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 import { ReminderBanner } from '../components/reminders/ReminderBanner';
@@ -14,7 +15,7 @@ import { TabBar } from './TabBar';
 import { useNotificationTaps } from './useNotificationTaps';
 
 // On by default on phones only. Without it, inactive tabs show through the transparent active one.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
