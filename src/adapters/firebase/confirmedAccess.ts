@@ -1,6 +1,5 @@
 import {
   type DocumentReference,
-  type DocumentData,
   onSnapshot,
   type Query,
   runTransaction,

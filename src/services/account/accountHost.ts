@@ -22,7 +22,7 @@ export interface OpenAccount {
 }
 
 /** Holds at most one open account. The caller serialises `open`, `updateUser` and `close`. */
-export interface AccountHost extends Service {
+interface AccountHost extends Service {
   store: ReadonlyStore<SessionState>;
   getAccount(): OpenAccount | null;
   open(user: User): Promise<void>;

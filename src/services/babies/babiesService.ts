@@ -96,6 +96,11 @@ export async function openBabiesService(
     await Promise.all(babyIds.map(dismissRemoval));
   }
 
+  async function applyFamily(family: Family): Promise<void> {
+    // A snapshot that was in flight when the user left must not restore the baby.
+    if (confirmedBabyIds.includes(family.baby.id)) await registry.saveFamily(family);
+  }
+
   async function addAndSelect(family: Family): Promise<Baby> {
     const { id } = family.baby;
     await enqueue(async () => {
@@ -120,6 +125,7 @@ export async function openBabiesService(
       await backend.family.leaveBaby(babyId);
       await enqueue(async () => {
         const openBaby = registry.findBaby(babyId);
+        confirmedBabyIds = confirmedBabyIds.filter((id) => id !== babyId);
         if (openBaby) await registry.removeBaby(openBaby);
       });
     } finally {
@@ -164,7 +170,7 @@ export async function openBabiesService(
         onFamily: (family) =>
           runInBackground(
             'apply a family',
-            enqueue(() => registry.saveFamily(family)),
+            enqueue(() => applyFamily(family)),
           ),
       });
     },

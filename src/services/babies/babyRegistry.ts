@@ -22,7 +22,7 @@ export interface BabyRegistryDependencies extends AccountScope {
 }
 
 /** The babies on this device. The caller serialises `saveFamily`, `removeBaby` and `dispose`. */
-export interface BabyRegistry extends Service {
+interface BabyRegistry extends Service {
   store: ReadonlyStore<BabiesState>;
   findBaby(babyId: string): OpenBaby | undefined;
   markKnown(): void;

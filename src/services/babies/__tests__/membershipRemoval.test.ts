@@ -96,6 +96,19 @@ describe('leaving', () => {
     expect(device.getBabies().removals.getState()).toEqual([]);
   });
 
+  test('a family snapshot taken before leaving does not restore the baby', async () => {
+    const device = await createSignedInDevice('member');
+    await device.reopen();
+    const subscribe = jest.spyOn(device.backends[1].family, 'subscribeToFamily');
+    await device.start();
+    const [staleFamily] = device.server.families.values();
+    device.connection.setSnapshotsPaused(true);
+    await device.getBabies().leaveBaby('mina');
+    subscribe.mock.calls[0][1].onValue(staleFamily);
+    await flushPromises();
+    expect(device.getBabyIds()).toEqual([]);
+  });
+
   test('a refusal keeps the baby', async () => {
     const device = await createSignedInDevice('owner');
     await expect(device.getBabies().leaveBaby('mina')).rejects.toMatchObject({
