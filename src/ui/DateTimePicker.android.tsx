@@ -3,6 +3,15 @@ import { useEffect, useEffectEvent } from 'react';
 
 import type { DateTimePickerProps } from './dateTimePickerProps';
 
+/** The dialogs belong to the activity, so they would outlive a screen that closes beneath them. */
+function dismissDialogs(): void {
+  // Both reject once the activity is gone, and then no dialog is left either.
+  void Promise.allSettled([
+    DateTimePickerAndroid.dismiss('date'),
+    DateTimePickerAndroid.dismiss('time'),
+  ]);
+}
+
 /** Android has no combined picker, so `datetime` opens the date dialog and then the time dialog. */
 export function DateTimePicker({
   mode,
@@ -35,6 +44,9 @@ export function DateTimePicker({
     });
   });
 
-  useEffect(() => openDateDialog(), []);
+  useEffect(() => {
+    openDateDialog();
+    return dismissDialogs;
+  }, []);
   return null;
 }

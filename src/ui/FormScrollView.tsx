@@ -1,27 +1,44 @@
 import { type PropsWithChildren, type ReactElement, useRef } from 'react';
-import { type LayoutChangeEvent, Platform, ScrollView, TextInput, View } from 'react-native';
+import { Platform, ScrollView, type ScrollViewProps, TextInput, View } from 'react-native';
 
 /** Leaves room for an error message below the input. */
 const INPUT_MARGIN = 40;
 
-/** Keeps the focused input visible when the keyboard shrinks the view. Only iOS needs the help. */
+/**
+ * Keeps the focused input visible when the keyboard shrinks the view or a multi-line input grows.
+ * Only iOS needs the help.
+ */
 export function FormScrollView({
   contentClassName,
   children,
 }: PropsWithChildren<{ contentClassName: string }>): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
+  const viewportRef = useRef({ offset: 0, height: Infinity });
 
-  function revealFocusedInput({ nativeEvent }: LayoutChangeEvent): void {
+  function revealFocusedInput(): void {
     if (!contentRef.current) return;
     TextInput.State.currentlyFocusedInput()?.measureLayout(
       contentRef.current,
       (_left, top, _width, height) => {
-        const overflow = top + height + INPUT_MARGIN - nativeEvent.layout.height;
-        if (overflow > 0) scrollViewRef.current?.scrollTo({ y: overflow });
+        const minOffset = top + height + INPUT_MARGIN - viewportRef.current.height;
+        if (minOffset > viewportRef.current.offset) {
+          scrollViewRef.current?.scrollTo({ y: minOffset });
+        }
       },
     );
   }
+
+  const iosHandlers: ScrollViewProps = {
+    onScroll({ nativeEvent }) {
+      viewportRef.current.offset = nativeEvent.contentOffset.y;
+    },
+    onLayout({ nativeEvent }) {
+      viewportRef.current.height = nativeEvent.layout.height;
+      revealFocusedInput();
+    },
+    onContentSizeChange: revealFocusedInput,
+  };
 
   return (
     <ScrollView
@@ -30,7 +47,7 @@ export function FormScrollView({
       tabIndex={Platform.OS === 'web' ? 0 : undefined}
       indicatorStyle="white"
       contentContainerClassName="grow"
-      onLayout={Platform.OS === 'ios' ? revealFocusedInput : undefined}
+      {...(Platform.OS === 'ios' && iosHandlers)}
     >
       <View ref={contentRef} collapsable={false} className={contentClassName}>
         {children}

@@ -13,5 +13,5 @@ jest.mock('../../global.css', () => ({}));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: 'NativeDateTimePicker',
-  DateTimePickerAndroid: { open: jest.fn() },
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));

@@ -26,7 +26,7 @@ function pickOnAndroid() {
   timeDialog.onValueChange({}, new Date(new Date(timeDialog.value).setHours(23, 40)));
 }
 
-test('the picker confirms both the date and the time', async () => {
+async function renderPicker() {
   const onConfirm = jest.fn();
   await renderAsync(
     <DateTimePicker
@@ -41,8 +41,24 @@ test('the picker confirms both the date and the time', async () => {
     />,
     { wrapper: OverlayProvider },
   );
+  return onConfirm;
+}
+
+test('the picker confirms both the date and the time', async () => {
+  const onConfirm = await renderPicker();
 
   Platform.select({ ios: pickOnIos, android: pickOnAndroid })();
 
   expect(onConfirm.mock.calls).toEqual([[pickedDate.getTime()]]);
 });
+
+if (Platform.OS === 'android') {
+  test('unmounting the picker closes its dialogs', async () => {
+    await renderPicker();
+    const dismiss = jest.mocked(DateTimePickerAndroid.dismiss).mockClear();
+
+    await screen.unmountAsync();
+
+    expect(dismiss.mock.calls).toEqual([['date'], ['time']]);
+  });
+}
