@@ -13,6 +13,7 @@ import { createMicrophone } from './microphone';
 import { createMicrophonePermission } from './microphonePermission';
 import { createNotifier } from './notifier';
 import { createPrinter } from './printer';
+import { acquireStorageLock } from './storageLock';
 import { openSystemSettings } from './systemSettings';
 import { createTextSharing } from './textSharing';
 import { createVoiceRecorder } from './voiceRecorder';
@@ -36,6 +37,7 @@ export function createDevicePorts(): DevicePorts {
     wakeLock: createWakeLock(),
     createId: () => randomUUID(),
     getLocale,
+    acquireStorageLock,
     openSystemSettings,
   };
 }

@@ -87,7 +87,7 @@ export function PreviewStep({
     <>
       {hasImportButton && (
         <Button
-          variant="filled"
+          variant={needsAnswer ? 'outlined' : 'filled'}
           label={needsAnswer ? 'Answer to continue' : `Import ${formatCount(newCount, 'record')}`}
           disabled={needsAnswer}
           isBusy={isImporting || isApplyingAnswer}

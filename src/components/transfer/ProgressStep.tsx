@@ -73,16 +73,21 @@ export function ProgressStep({ result, onImportMore }: ProgressStepProps): React
   const { baby } = useActiveBaby();
   const { connection, pendingImportCount, refusedEdits } = useSyncStatus();
   const { recordCount, deletedCount, uploadCount } = result;
+  const isSending = pendingImportCount > 0;
   const pendingStage = connection === 'offline' ? STAGES.offline : STAGES.sending;
-  const { icon, title, hint } = pendingImportCount > 0 ? pendingStage : STAGES.done;
+  const { icon, title, hint } = isSending ? pendingStage : STAGES.done;
   useEffect(() => announceMessage(title), [title]);
 
   return (
     <ImportFrame
       footer={
         <>
-          <Button variant="filled" label="Done" onPress={() => navigation.goBack()} />
-          <Button variant="link" label="Import more files" onPress={onImportMore} />
+          <Button
+            variant="filled"
+            label={isSending ? 'Close' : 'Done'}
+            onPress={() => navigation.goBack()}
+          />
+          {!isSending && <Button variant="link" label="Import more files" onPress={onImportMore} />}
         </>
       }
     >
@@ -92,7 +97,7 @@ export function ProgressStep({ result, onImportMore }: ProgressStepProps): React
           title={title}
           message={`${formatCount(recordCount, 'record is', 'records are')} in ${baby.name}’s log. ${hint}`}
         />
-        {pendingImportCount > 0 && (
+        {isSending && (
           <UploadProgress sentCount={uploadCount - pendingImportCount} totalCount={uploadCount} />
         )}
         {deletedCount > 0 && (

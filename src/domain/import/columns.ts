@@ -1,5 +1,5 @@
+import { toKeyword } from './cellText';
 import { quoteValue, RowError } from './importErrors';
-import { toKeyword } from './keywords';
 
 const METRIC_UNITS = ['ml', 'kg', 'cm'];
 

@@ -1,8 +1,8 @@
 import { EVENT_LIMITS } from '../events/eventLimits';
 import type { DayKey } from '../time/calendarDay';
 import { DAY_MS } from '../time/units';
+import { foldText } from './cellText';
 import type { ImportTable } from './importTable';
-import { foldText } from './keywords';
 import { DATE_ORDERS, type DateOrder, parseDate, startsWithYear } from './timestamps';
 
 /** An order wins with this many times the rows of the other, whose rows are then skipped. */

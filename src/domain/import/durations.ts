@@ -1,7 +1,7 @@
 import { getSum } from '../math/statistics';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/units';
+import { foldText } from './cellText';
 import { type Cell, createCellError } from './columns';
-import { foldText } from './keywords';
 import { hasValue, readQuantity } from './quantities';
 
 const CLOCK_PATTERN = /^(\d{1,3})[:.]([0-5]\d)(?:[:.]([0-5]\d(?:\.\d+)?))?\s*(?:([ap])\.? ?m\.?)?$/;

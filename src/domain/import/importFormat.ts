@@ -34,7 +34,7 @@ export type DraftBody = Omit<EventDraft, 'id' | 'start'>;
 /** One layout of CSV file. Columns are given by `Column.name`. */
 export interface ImportFormat {
   appName: string;
-  /** A row that has all of these is this format's header. */
+  /** A row that has all of these is this format's header. "amount(ml)" also requires the unit. */
   requiredColumns: readonly string[];
   optionalColumns: readonly string[];
   dateColumns: readonly string[];

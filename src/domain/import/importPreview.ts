@@ -1,5 +1,5 @@
 import type { ImportRecord } from '../sync/importRecord';
-import { foldText } from './keywords';
+import { toKeyword } from './cellText';
 import type { RecordRow, RowIssue, RowResult } from './rowReader';
 
 interface FileResults {
@@ -25,12 +25,12 @@ export function listBabyNames(files: readonly FileResults[]): string[] {
 
   const namesByKey = new Map<string, string>();
   for (const name of spellings)
-    if (!namesByKey.has(foldText(name))) namesByKey.set(foldText(name), name);
+    if (!namesByKey.has(toKeyword(name))) namesByKey.set(toKeyword(name), name);
   return [...namesByKey.values()];
 }
 
 export function isSameName(first: string, second: string): boolean {
-  return first === second || foldText(first) === foldText(second);
+  return first === second || toKeyword(first) === toKeyword(second);
 }
 
 /**
@@ -67,12 +67,15 @@ export function previewFiles(files: readonly FileResults[], babyName: string): F
 
   return files.map(({ name, results }) => {
     const resolveDuplicate = createDuplicateResolver();
+    const hasSeveralBabies = listBabyNames([{ name, results }]).length > 1;
     const preview: FilePreview = { name, records: [], skippedRows: [], changedRows: [] };
 
     function filterRow(row: RecordRow): RowResult {
       const { rowNumber } = row;
       if (row.babyName && !isSameName(row.babyName, babyName))
         return { rowNumber, reason: `It belongs to ${row.babyName}.` };
+      if (!row.babyName && hasSeveralBabies)
+        return { rowNumber, reason: 'It does not say which baby it belongs to.' };
       const result = resolveDuplicate(row);
       const fileName = 'record' in result && fileNamesById.get(result.record.id);
       return fileName ? { rowNumber, reason: `Duplicate of a row in ${fileName}.` } : result;

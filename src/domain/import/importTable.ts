@@ -59,7 +59,7 @@ function findHeader(text: string): Header | null {
     const { data } = parseCsv(searchText, delimiter, HEADER_SEARCH.rowCount);
     for (const [rowIndex, headings] of data.entries()) {
       const columns = parseColumns(headings);
-      const names = new Set(columns.map(({ name }) => name));
+      const names = new Set(columns.flatMap(({ name, unit }) => [name, `${name}(${unit})`]));
       const format = FORMATS.find(({ requiredColumns }) =>
         requiredColumns.every((name) => names.has(name)),
       );

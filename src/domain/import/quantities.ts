@@ -1,9 +1,9 @@
 import { parseDecimal } from '../text/decimal';
 import { toMillilitres, type VolumeUnit } from '../units/volume';
+import { findByKeyword, foldText } from './cellText';
 import { type Cell, createCellError } from './columns';
-import { findByKeyword, foldText } from './keywords';
 
-const QUANTITY_PATTERN = /^([\d.,]+)(e[+-]?\d+)?\s*([a-z][a-z. ]*)?$/;
+const QUANTITY_PATTERN = /^([\d.,]{1,30})(?:e([+-]?\d\d?))?\s*([a-z][a-z. ]*)?$/;
 const NO_VALUE_PATTERN = /^(|-|n\/a|null( [lr])?)$/i;
 /** In these units "1,200" is plausible as 1200. Above 9,999 only the decimal reading is. */
 const GROUPED_UNIT_PATTERN = /^(ml|min)/;
@@ -25,6 +25,11 @@ export function hasValue({ text }: Cell): boolean {
   return !NO_VALUE_PATTERN.test(text);
 }
 
+/** Rounds off the binary error of the multiplication, so "1.1E+02" equals "110". */
+function applyExponent(mantissa: number, exponent: string): number {
+  return exponent === '' ? mantissa : Number((mantissa * 10 ** Number(exponent)).toPrecision(15));
+}
+
 /** Reads a non-negative number. A unit in the cell overrides the unit of the column. */
 export function readQuantity(cell: Cell): Quantity | null {
   if (!hasValue(cell)) return null;
@@ -33,7 +38,7 @@ export function readQuantity(cell: Cell): Quantity | null {
   const mayBeThousands =
     digits.length === '1,200'.length && exponent === '' && GROUPED_UNIT_PATTERN.test(unit);
   const result = parseDecimal(digits, { mayBeThousands });
-  if ('value' in result) return { value: Number(`${result.value}${exponent}`), unit };
+  if ('value' in result) return { value: applyExponent(result.value, exponent), unit };
   if (result.error === 'ambiguousSeparator')
     throw createCellError(cell, 'could be a decimal or thousands. Write it without a separator');
   throw createCellError(cell, /^-\d/.test(cell.text) ? 'is negative' : 'is not a number');
@@ -51,5 +56,5 @@ export function readMillilitres(cell: Cell): number | null {
 export function normalizeQuantityText(text: string): string {
   const [, digits = '', exponent = '', unit = ''] = QUANTITY_PATTERN.exec(foldText(text)) ?? [];
   const result = parseDecimal(digits, { mayBeThousands: exponent === '' });
-  return ('value' in result ? `${Number(`${result.value}${exponent}`)} ${unit}` : text).trim();
+  return ('value' in result ? `${applyExponent(result.value, exponent)} ${unit}` : text).trim();
 }

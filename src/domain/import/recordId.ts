@@ -1,7 +1,7 @@
 import type { EventContent } from '../events/careEvent';
 import { MINUTE_MS } from '../time/units';
+import { foldText } from './cellText';
 import type { EventDraft } from './importFormat';
-import { foldText } from './keywords';
 
 const FNV_OFFSET_BASIS = 0x811c9dc5;
 const FNV_PRIME = 0x01000193;
@@ -40,6 +40,8 @@ const IDENTIFYING_FIELDS = [
 export function deriveRecordId({ fields, start, end, durationMs, details }: EventDraft): string {
   const endMinute = toWholeMinutes(end?.wallClockMs ?? start.wallClockMs + (durationMs ?? 0));
   const values = IDENTIFYING_FIELDS.map((field) => fields[field]).join('|');
-  const hash = hashText(foldText(`${endMinute}|${values}|${details.join('')}`).replace(/\s/g, ''));
+  const hash = hashText(
+    foldText(`${endMinute}|${values}|${details.join('')}`).replace(/[\s\0]/g, ''),
+  );
   return `import-${toWholeMinutes(start.wallClockMs).toString(36)}-${hash.toString(36)}`;
 }

@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/units';
+import { foldText } from './cellText';
 import { type Cell, createCellError } from './columns';
 import { convertSerialDays, parseClockTime } from './durations';
-import { foldText } from './keywords';
 
 export const DATE_ORDERS = ['day-first', 'month-first'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];

@@ -1,8 +1,8 @@
 import { NURSING_SIDES } from '../../events/careEvent';
+import { toKeyword } from '../cellText';
 import type { CellGetter } from '../columns';
 import { readDuration } from '../durations';
 import type { DraftBody, ImportFormat, SourceRow } from '../importFormat';
-import { toKeyword } from '../keywords';
 import { readMillilitres } from '../quantities';
 import { readTimestamp } from '../timestamps';
 import {
@@ -48,6 +48,10 @@ function readPumping({ getCell }: SourceRow): DraftBody {
   return addSides(createPumpingBody(sideAmounts, readMillilitres(getCell('totalamount'))), getCell);
 }
 
+function readBottle({ getCell, milkType }: SourceRow): DraftBody {
+  return createBottleBody(milkType ?? '', readMillilitres(getCell('amount')));
+}
+
 /** A layout comes before those whose required columns it also has. */
 const FILE_LAYOUTS: readonly FileLayout[] = [
   {
@@ -81,12 +85,12 @@ const FILE_LAYOUTS: readonly FileLayout[] = [
     requiredColumns: ['baby', 'status'],
     readBody: ({ getCell }) => createDiaperBody(getCell('status').text, []),
   },
-  {
-    requiredColumns: ['baby', 'amount'],
+  ...['amount(ml)', 'amount(oz)'].map((amountColumn) => ({
+    requiredColumns: ['baby', amountColumn],
+    optionalColumns: ['amount'],
     needsMilkType: true,
-    readBody: ({ getCell, milkType = '' }) =>
-      createBottleBody(milkType, readMillilitres(getCell('amount'))),
-  },
+    readBody: readBottle,
+  })),
   {
     requiredColumns: ['baby', 'duration'],
     readBody: ({ getCell }) => ({

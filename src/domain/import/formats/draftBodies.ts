@@ -1,13 +1,11 @@
-import { cleanText } from '../../editor/editedContent';
 import type { DiaperKind, EventType } from '../../events/careEvent';
-import { EVENT_LIMITS } from '../../events/eventLimits';
 import { getSum } from '../../math/statistics';
 import { createSideFields, type SideFields } from '../../stopwatch/nursingSides';
 import { roundDecimal } from '../../text/decimal';
-import { countCharacters } from '../../text/textLength';
 import { formatVolume } from '../../units/volume';
+import { cleanCellText, findByKeyword, toSentenceCase } from '../cellText';
+import { isAmountInRange, isMedicationTooLong } from '../contentLimits';
 import type { DraftBody, MilkType } from '../importFormat';
-import { findByKeyword, toSentenceCase } from '../keywords';
 import { normalizeQuantityText } from '../quantities';
 
 const MILK_TYPES_BY_KEYWORD: Record<string, MilkType> = {
@@ -65,12 +63,9 @@ export function createDiaperBody(status: string, details: readonly string[]): Dr
 }
 
 export function createMedicationBody(name: string, doseText: string): DraftBody {
-  const medicineName = cleanText(name);
+  const medicineName = cleanCellText(name).replace(/\s+/g, ' ');
   const dose = normalizeQuantityText(doseText);
-  if (
-    countCharacters(medicineName) > EVENT_LIMITS.maxMedicineNameLength ||
-    countCharacters(dose) > EVENT_LIMITS.maxDoseLength
-  ) {
+  if (isMedicationTooLong(medicineName, dose)) {
     return {
       fields: { type: 'medication' },
       details: [medicineName, dose],
@@ -95,8 +90,7 @@ export function createPumpingBody(
   );
   const details = sideDetails.length > 1 ? sideDetails : [];
   if (amountMl === 0) return { fields: { type: 'pumping' }, details };
-  if (amountMl >= EVENT_LIMITS.minAmountMl && amountMl <= EVENT_LIMITS.maxAmountMl)
-    return { fields: { type: 'pumping', amountMl }, details };
+  if (isAmountInRange(amountMl)) return { fields: { type: 'pumping', amountMl }, details };
   return {
     fields: { type: 'pumping' },
     details: [formatVolume(amountMl, 'ml'), ...details],

@@ -5,9 +5,10 @@ import {
   type GrowthField,
   toMetricGrowth,
 } from '../../units/growth';
+import { toKeyword } from '../cellText';
 import type { Cell } from '../columns';
+import { isGrowthInRange } from '../contentLimits';
 import type { DraftBody } from '../importFormat';
-import { toKeyword } from '../keywords';
 import { readQuantity } from '../quantities';
 
 /** Returns null for other units, such as "lbs.oz", whose decimals have no established meaning. */
@@ -27,13 +28,12 @@ export function readGrowthBody(cells: Record<GrowthField, Cell>): DraftBody {
   for (const field of GROWTH_FIELDS) {
     const quantity = readQuantity(cells[field]);
     if (!quantity?.value) continue;
-    const { label, minimum, maximum } = GROWTH_MEASURES[field];
     const value = convertMeasurement(field, quantity.value, quantity.unit);
-    if (value !== null && value >= minimum && value <= maximum) {
+    if (value !== null && isGrowthInRange(field, value)) {
       fields[field] = value;
       continue;
     }
-    const detail = `${label} ${quantity.value} ${quantity.unit}`.trim();
+    const detail = `${GROWTH_MEASURES[field].label} ${quantity.value} ${quantity.unit}`.trim();
     const cause = value === null ? 'its unit is unclear' : 'it is out of range';
     details.push(detail);
     warnings.push(`${detail} is kept in the note, because ${cause}.`);

@@ -1,7 +1,7 @@
+import { findByKeyword, foldText, toKeyword, toSentenceCase } from '../cellText';
 import { type Cell, type CellGetter, createCellError } from '../columns';
 import { readDuration } from '../durations';
 import type { DraftBody, EventDraft, ImportFormat, SourceRow } from '../importFormat';
-import { findByKeyword, foldText, toKeyword } from '../keywords';
 import { hasValue, readMillilitres } from '../quantities';
 import { readTimestamp } from '../timestamps';
 import {
@@ -81,7 +81,7 @@ const READERS_BY_TYPE: Record<string, (cells: TypedCells) => DraftBody> = {
     addDetails(createMedicationBody(location.text, startCondition.text), [endCondition.text]),
   solids: ({ startCondition, endCondition }) => ({
     fields: { type: 'weaning' },
-    details: [startCondition.text, endCondition.text.toLowerCase()],
+    details: [startCondition.text, toSentenceCase(endCondition.text)],
   }),
   growth: ({ startCondition, location, endCondition }) =>
     readGrowthBody({ weightKg: startCondition, lengthCm: location, headCm: endCondition }),
@@ -112,7 +112,7 @@ function readRow({ getCell, dateOrder }: SourceRow): EventDraft {
     end: hasValue(end) ? readTimestamp(end, dateOrder) : null,
     durationMs: (isDurationText ? null : readDuration(duration)) ?? durationMs,
     details: details.concat(
-      isDurationText ? duration.text.toLowerCase() : '',
+      isDurationText ? toSentenceCase(duration.text) : '',
       getCell('notes').text,
     ),
     warning,

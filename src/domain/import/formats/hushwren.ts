@@ -8,10 +8,10 @@ import {
 } from '../../export/exportLayout';
 import { idSchema } from '../../server/id';
 import type { TimeInterval } from '../../time/interval';
+import { findByKeyword, toKeyword } from '../cellText';
 import { type Cell, createCellError, parseHeading } from '../columns';
 import { readDuration } from '../durations';
 import type { EventDraft, ImportFormat, SourceRow } from '../importFormat';
-import { findByKeyword, toKeyword } from '../keywords';
 import { hasValue, readQuantity } from '../quantities';
 import { type DateOrder, readTimestamp, toInstant } from '../timestamps';
 

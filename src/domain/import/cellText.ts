@@ -1,5 +1,13 @@
+import { cleanText } from '../editor/editedContent';
+
+const CONTROL_CHARACTER_PATTERN = /[^\t\n -\uffff]/g;
 const NON_ASCII_PATTERN = /[^ -~]/;
 const SEPARATOR_PATTERN = /[\s\0.:'’"_-]/g;
+
+/** Returns free text as the editor would store it, without control characters. */
+export function cleanCellText(text: string): string {
+  return cleanText(text.replace(CONTROL_CHARACTER_PATTERN, ''));
+}
 
 /** Folds letter case, full-width characters and no-break spaces. */
 export function foldText(text: string): string {
