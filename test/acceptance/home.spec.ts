@@ -54,3 +54,18 @@ test('the dev panel opens the demo family', async ({ openDevice }) => {
 
   await expect(page.getByTestId('next-feed')).toContainText('about every', { timeout: 60_000 });
 });
+
+test('a second tab takes over, so two tabs cannot overwrite each other’s records', async ({
+  openDevice,
+}) => {
+  const firstTab = await openDevice({ login: (await createFamily()).owner });
+  const secondTab = await firstTab.context().newPage();
+  await secondTab.goto('/');
+  await expect(getVisibleText(firstTab, 'Hushwren is open in another tab')).toBeVisible();
+
+  await getButton(secondTab, 'Diaper').click();
+  await getButton(secondTab, 'Save').click();
+  await getButton(firstTab, 'Use it here').click();
+
+  await expect(firstTab.getByTestId('last-diaper')).toContainText('Just now');
+});
