@@ -1,26 +1,58 @@
 import NativeSlider, { type SliderProps } from '@react-native-community/slider';
 import type { ReactElement } from 'react';
+import { type AccessibilityActionEvent, Platform, View } from 'react-native';
 
 import { COLORS, LAYOUT } from '../constants/tokens';
 
-interface LabelledSliderProps extends Omit<SliderProps, 'ref' | 'style'> {
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+type RangeProps = Required<
+  Pick<SliderProps, 'value' | 'minimumValue' | 'maximumValue' | 'step' | 'onValueChange'>
+>;
+
+interface LabelledSliderProps extends RangeProps {
   label: string;
   /** The value as a screen reader says it, such as "15 min". */
   valueText: string;
 }
 
-export function Slider({ label, valueText, ...sliderProps }: LabelledSliderProps): ReactElement {
-  return (
+export function Slider({ label, valueText, ...rangeProps }: LabelledSliderProps): ReactElement {
+  const { value, minimumValue, maximumValue, step, onValueChange } = rangeProps;
+  const slider = (
     <NativeSlider
       aria-label={label}
       aria-valuetext={valueText}
-      aria-valuenow={Math.round(sliderProps.value ?? 0)}
+      aria-valuenow={Math.round(value)}
       minimumTrackTintColor={COLORS.gold}
       maximumTrackTintColor={COLORS.outline}
       thumbTintColor={COLORS.accent}
       tapToSeek
       style={{ height: LAYOUT.touchTarget, flexGrow: 1 }}
-      {...sliderProps}
+      {...rangeProps}
     />
+  );
+  if (Platform.OS === 'web') return slider;
+
+  function adjustValue({ nativeEvent }: AccessibilityActionEvent): void {
+    onValueChange(
+      nativeEvent.actionName === 'increment'
+        ? Math.min(value + step, maximumValue)
+        : Math.max(value - step, minimumValue),
+    );
+  }
+
+  // The native slider ignores `aria-*` props, so screen readers operate a View around it.
+  return (
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={label}
+      aria-valuetext={valueText}
+      accessibilityActions={ADJUST_ACTIONS}
+      onAccessibilityAction={adjustValue}
+      className="grow"
+    >
+      <View aria-hidden>{slider}</View>
+    </View>
   );
 }
