@@ -1,8 +1,9 @@
-import Constants from 'expo-constants';
+import { NativeModules } from 'react-native';
 
-import { LOOPBACK_HOST } from './emulators';
-
-/** The emulators run on the computer that serves the bundle. */
+/**
+ * The emulators run on the computer that serves the bundle. The bundle's URL names it in Expo Go and
+ * in a local build, whereas `Constants.expoConfig.hostUri` exists only in Expo Go.
+ */
 export function getEmulatorHost(): string {
-  return Constants.expoConfig?.hostUri?.split(':')[0] ?? LOOPBACK_HOST;
+  return new URL(NativeModules.SourceCode.getConstants().scriptURL).hostname;
 }
