@@ -4,7 +4,7 @@ import { Worker } from 'node:worker_threads';
 import { CLASS_COUNT, type NetworkWeights } from '../../src/domain/cry/architecture';
 import type { Clip } from './clips';
 import type { Example, ShardRequest, WorkerSetup } from './gradientWorker';
-import { createOptimiser } from './optimiser';
+import { createInitialWeights, createOptimiser } from './optimiser';
 import { createSampler } from './sampling';
 import { createZeroWeights } from './sharedArrays';
 
@@ -15,16 +15,16 @@ const CRIES_PER_SHARD = 2;
 /** A sound that is always taken for a cry is drawn this much more often than one that never is. */
 const HARD_NEGATIVE_BOOST = 25;
 const ERROR_SMOOTHING = 0.15;
+
+const STEP_COUNT = 4000;
 const WARM_UP_STEP_COUNT = 100;
+const PROGRESS_STEP_COUNT = 250;
+const PEAK_LEARNING_RATE = 0.003;
 
 export interface TrainingOptions {
   clips: readonly Clip[];
-  initialWeights: NetworkWeights;
-  stepCount: number;
-  peakLearningRate: number;
   seed: number;
   workerCount: number;
-  onStep(step: number, weights: NetworkWeights): void;
 }
 
 interface BatchSource {
@@ -32,27 +32,30 @@ interface BatchSource {
   recordResult(example: Example, cryProbability: number): void;
 }
 
-export async function trainNetwork(options: TrainingOptions): Promise<NetworkWeights> {
-  const weights = createZeroWeights();
-  weights.forEach((layer, index) => layer.set(options.initialWeights[index]));
+export async function trainNetwork({
+  clips,
+  seed,
+  workerCount,
+}: TrainingOptions): Promise<NetworkWeights> {
+  const weights = createInitialWeights(seed);
   const shardGradients = Array.from({ length: SHARD_COUNT }, createZeroWeights);
-  const workerData: WorkerSetup = { clips: options.clips, weights, shardGradients };
+  const workerData: WorkerSetup = { clips, weights, shardGradients };
   const workerOptions = { workerData, execArgv: ['--require', 'tsx/cjs'] };
   const workers = Array.from(
-    { length: Math.min(options.workerCount, SHARD_COUNT) },
+    { length: Math.min(workerCount, SHARD_COUNT) },
     () => new Worker(join(__dirname, 'gradientWorker.ts'), workerOptions),
   );
-  const batchSource = createBatchSource(options.clips, options.seed);
+  const batchSource = createBatchSource(clips, seed);
   const updateWeights = createOptimiser(weights);
   try {
-    for (let step = 1; step <= options.stepCount; step++) {
+    for (let step = 1; step <= STEP_COUNT; step++) {
       const shards = shardGradients.map(() => batchSource.drawShard());
       const probabilities = await computeShards(workers, shards);
       shards
         .flat()
         .forEach((example, index) => batchSource.recordResult(example, probabilities[index]));
-      updateWeights(shardGradients, getLearningRate(options, step));
-      options.onStep(step, weights);
+      updateWeights(shardGradients, getLearningRate(step));
+      if (step % PROGRESS_STEP_COUNT === 0) console.log(`Step ${step} of ${STEP_COUNT}`);
     }
     return weights;
   } finally {
@@ -60,8 +63,8 @@ export async function trainNetwork(options: TrainingOptions): Promise<NetworkWei
   }
 }
 
-function getLearningRate({ peakLearningRate, stepCount }: TrainingOptions, step: number): number {
-  return peakLearningRate * Math.min(step / WARM_UP_STEP_COUNT, 1 - step / stepCount);
+function getLearningRate(step: number): number {
+  return PEAK_LEARNING_RATE * Math.min(step / WARM_UP_STEP_COUNT, 1 - step / STEP_COUNT);
 }
 
 async function computeShards(workers: readonly Worker[], shards: Example[][]): Promise<number[]> {

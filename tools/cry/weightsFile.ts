@@ -1,5 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import type { NetworkWeights } from '../../src/domain/cry/architecture';
 import { ZERO_POINT, type EncodedLayer } from '../../src/domain/cry/weightEncoding';
 
 export const WEIGHTS_PATH = join(__dirname, '../../src/domain/cry/weights.json');
@@ -11,6 +12,6 @@ export function encodeLayer(weights: Float32Array): EncodedLayer {
   return { scale, base64: Buffer.from(bytes).toString('base64') };
 }
 
-export function writeWeights(layers: readonly EncodedLayer[]): void {
-  writeFileSync(WEIGHTS_PATH, `${JSON.stringify(layers, null, 2)}\n`);
+export function writeWeights(weights: NetworkWeights): void {
+  writeFileSync(WEIGHTS_PATH, `${JSON.stringify(weights.map(encodeLayer), null, 2)}\n`);
 }

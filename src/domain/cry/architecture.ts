@@ -4,7 +4,7 @@ import { BAND_COUNT } from './melSpectra';
 
 /** The values that describe one frame after the last convolution. */
 export const EMBEDDING_SIZE = 64;
-const HIDDEN_SIZE = 48;
+const HIDDEN_SIZE = 32;
 /** Class 0 is crying. Naming the other sounds too makes the learned features more general. */
 export const CLASS_COUNT = 48;
 
@@ -36,17 +36,17 @@ export const CONVOLUTION_LAYERS: readonly LayerShape[] = [
     rowStride: 2,
     outputRows: 2 * WINDOW_FRAME_COUNT,
     outputBands: 23,
-    outputChannels: 16,
+    outputChannels: 8,
   },
   {
     ...CONVOLUTION,
     inputBands: 23,
-    inputChannels: 16,
+    inputChannels: 8,
     rowStride: 2,
     outputBands: 11,
-    outputChannels: 32,
+    outputChannels: 24,
   },
-  { ...CONVOLUTION, inputBands: 11, inputChannels: 32, outputBands: 5, outputChannels: 32 },
+  { ...CONVOLUTION, inputBands: 11, inputChannels: 24, outputBands: 5, outputChannels: 32 },
   {
     ...CONVOLUTION,
     inputBands: 5,
