@@ -53,7 +53,8 @@ export function StopwatchCard(): ReactElement | null {
               variant="heading"
               tone={state === 'running' ? 'ink' : 'muted'}
               numberOfLines={1}
-              adjustsFontSizeToFit
+              // Not `adjustsFontSizeToFit`: with a line height, iOS can shrink the text to 4 pt.
+              maxFontSizeMultiplier={1.2}
               className="tabular-nums"
             >
               <ElapsedTime stopwatch={stopwatch} />
