@@ -12,7 +12,7 @@ import { useChartWidth } from './useChartWidth';
 
 const AXIS_HEIGHT = 18;
 const ROW_LABEL_WIDTH = 46;
-const TRACK_HEIGHT_RATIO = 0.8;
+const TRACK_HEIGHT_RATIO = 0.72;
 const CORNER_RADIUS = 4;
 const MIN_SLEEP_WIDTH = 1.5;
 const MAX_FEED_RADIUS = 3;

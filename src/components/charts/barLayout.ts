@@ -10,7 +10,7 @@ const BOTTOM_MARGIN = 22;
 /** Narrower columns have no room for their totals, so the chart gets a value axis instead. */
 const MIN_LABELLED_COLUMN_WIDTH = 28;
 const BAR_WIDTH_RATIO = 0.64;
-const MAX_BAR_WIDTH = 30;
+const MAX_BAR_WIDTH = 26;
 const SEGMENT_GAP = 1.5;
 const MIN_SEGMENT_HEIGHT = 1.5;
 const HALF_LABEL_WIDTH = 17;

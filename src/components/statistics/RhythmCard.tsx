@@ -15,7 +15,7 @@ import { RHYTHM_SLEEP_COLOR } from '../charts/seriesColors';
 import { DaySelector } from './DaySelector';
 
 const WEEK_ROW_HEIGHT = 18;
-const MONTH_ROW_HEIGHT = 10;
+const MONTH_ROW_HEIGHT = 9;
 const LEGEND = [
   { label: 'Sleep', color: RHYTHM_SLEEP_COLOR },
   { label: 'Feed', color: COLORS.feed },

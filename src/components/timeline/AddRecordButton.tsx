@@ -38,7 +38,7 @@ export function AddRecordButton({ day, isFloating = false }: AddRecordButtonProp
       {isFloating ? (
         <IconButton variant="filled" icon="add" className="absolute bottom-3 right-4" {...action} />
       ) : (
-        <Button variant="filled" icon="add" {...action} />
+        <Button variant="filled" icon="add" className="min-w-[200px] self-center" {...action} />
       )}
       <Sheet
         isOpen={isSheetOpen}

@@ -1,4 +1,12 @@
-import { memo, type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import {
+  memo,
+  type ReactElement,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { FlatList, View } from 'react-native';
 
 import { useFocusedEventRange } from '../../context/focusedEvents';
@@ -23,6 +31,7 @@ import { MonthCalendar } from './MonthCalendar';
 import { TimelineRow } from './TimelineRow';
 import { WeekStrip } from './WeekStrip';
 
+const FIRST_SCREEN_ROW_COUNT = 8;
 const PARTIAL_DAY_NOTICES = {
   loading: { icon: 'cloud-download-outline', message: 'Loading the rest of this day…' },
   incomplete: {
@@ -57,6 +66,8 @@ const DayListContent = memo(function DayListContent({
   const [filter, setFilter] = useState(DEFAULT_FILTER);
   const { totals, entries } = useMemo(() => buildDayTimeline(events, day), [events, day]);
   const visibleEntries = filterEntries(entries, filter);
+  // A change of day first draws only the rows on screen. They are keyed by index, to be reused.
+  const isDayChanging = useDeferredValue(day) !== day;
   const hasEntries = entries.length > 0;
 
   useEffect(() => {
@@ -67,8 +78,8 @@ const DayListContent = memo(function DayListContent({
     <>
       <FlatList
         ref={listRef}
-        data={visibleEntries}
-        keyExtractor={({ event }) => event.id}
+        data={isDayChanging ? visibleEntries.slice(0, FIRST_SCREEN_ROW_COUNT) : visibleEntries}
+        keyExtractor={(_, index) => String(index)}
         renderItem={({ item, index }) => (
           <TimelineRow
             entry={item}
@@ -76,13 +87,18 @@ const DayListContent = memo(function DayListContent({
             isLast={index === visibleEntries.length - 1}
           />
         )}
-        initialNumToRender={7}
+        initialNumToRender={FIRST_SCREEN_ROW_COUNT}
+        maxToRenderPerBatch={4}
         windowSize={3}
         showsVerticalScrollIndicator={false}
         contentContainerClassName={hasEntries ? 'pb-[72px]' : 'pb-0'}
         ListHeaderComponent={
           <View className="gap-3 pb-3">
-            {isMonthOpen ? <MonthCalendar {...selection} /> : <WeekStrip {...selection} />}
+            {isMonthOpen ? (
+              <MonthCalendar key={day} {...selection} />
+            ) : (
+              <WeekStrip {...selection} />
+            )}
             {isMonthOpen && <AppointmentCard />}
             {hasEntries && status !== 'complete' && <Notice {...PARTIAL_DAY_NOTICES[status]} />}
             {hasEntries && day <= selection.today && <DaySummaryCard totals={totals} />}

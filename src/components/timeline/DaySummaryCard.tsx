@@ -13,7 +13,7 @@ import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { RhythmChart } from '../charts/RhythmChart';
 
-const RIBBON_HEIGHT = 26;
+const RIBBON_HEIGHT = 28;
 
 export const DaySummaryCard = memo(function DaySummaryCard({
   totals,

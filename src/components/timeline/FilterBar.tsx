@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { EVENT_KIND_LABELS } from '../../domain/events/eventKinds';
@@ -25,16 +25,25 @@ interface FilterBarProps {
   onChange: (filter: TimelineFilter) => void;
 }
 
+const GroupControl = memo(function GroupControl({
+  group,
+  onChange,
+}: { group: FilterGroup } & Pick<FilterBarProps, 'onChange'>): ReactElement {
+  return (
+    <SegmentedControl
+      label="Show"
+      options={GROUP_OPTIONS}
+      value={group}
+      onChange={(value) => onChange({ group: value, kind: null })}
+    />
+  );
+});
+
 export function FilterBar({ entries, filter, onChange }: FilterBarProps): ReactElement {
   const kinds = listFilterKinds(entries, filter);
   return (
     <View className="gap-2">
-      <SegmentedControl
-        label="Show"
-        options={GROUP_OPTIONS}
-        value={filter.group}
-        onChange={(group) => onChange({ group, kind: null })}
-      />
+      <GroupControl group={filter.group} onChange={onChange} />
       {kinds.length > 0 && (
         <ScrollView horizontal showsHorizontalScrollIndicator={false}>
           <View role="radiogroup" aria-label="Show only" className="flex-row gap-2">

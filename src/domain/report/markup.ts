@@ -3,7 +3,7 @@ export interface Markup {
   readonly source: string;
 }
 
-export type Content = string | number | Markup | Content[];
+type Content = string | number | Markup | Content[];
 
 function renderContent(content: Content): string {
   if (Array.isArray(content)) return content.map(renderContent).join('');

@@ -80,7 +80,7 @@ export function renderStyles(): Markup {
       overflow: visible;
       height: 9px;
     }
-    .days td:last-child {
+    .days tr > :last-child {
       width: 26%;
       padding-left: 14px;
     }

@@ -18,7 +18,7 @@ export interface WeekFigure {
   change: number | null;
 }
 
-export interface WeekSummary {
+interface WeekSummary {
   feeds: WeekFigure;
   sleepHours: WeekFigure;
   diapers: WeekFigure;

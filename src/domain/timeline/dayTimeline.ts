@@ -13,7 +13,7 @@ export interface TimelineEntry {
   feedGapMs: number | null;
 }
 
-export interface DayTimeline {
+interface DayTimeline {
   totals: DayTotals;
   /** Newest first. */
   entries: TimelineEntry[];

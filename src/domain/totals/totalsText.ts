@@ -27,6 +27,7 @@ function floorToMinute(durationMs: number): number {
 }
 
 export function describeSleep({ sleepMs, nightSleepMs }: DayTotals): string {
+  if (sleepMs === 0) return 'No sleep logged';
   // The day's part is the remainder after rounding, so that the three figures shown add up.
   const totalMs = floorToMinute(sleepMs);
   const nightMs = floorToMinute(nightSleepMs);
