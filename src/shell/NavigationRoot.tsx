@@ -8,6 +8,7 @@ import { useOpenDialog } from '../ui/dialog';
 import { DialogHost } from '../ui/DialogHost';
 import { useModalCount } from '../ui/modalCount';
 import { hideToast } from '../ui/toast';
+import { useStorageProblemDialog } from './useStorageProblemDialog';
 
 const TRANSPARENT_THEME: Theme = {
   ...DarkTheme,
@@ -31,6 +32,7 @@ function dismissPrompts(): void {
 
 export function NavigationRoot({ children }: PropsWithChildren): ReactElement {
   useEffect(() => dismissPrompts, []);
+  useStorageProblemDialog();
   return (
     <NavigationContainer theme={TRANSPARENT_THEME} documentTitle={{ formatter: () => APP_NAME }}>
       <OverlayProvider>

@@ -10,7 +10,6 @@ import type { AppServices } from '../services/composition/appServices';
 import { CrashBoundary } from './CrashBoundary';
 import { MainNavigator, SetupNavigator, SignInNavigator } from './navigators';
 import { NavigationRoot } from './NavigationRoot';
-import { useStorageProblemDialog } from './useStorageProblemDialog';
 
 function SignedInApp({ account }: { account: AccountServices }): ReactElement {
   const activeBaby = useStore(account.babies.store, ({ babies, activeBabyId }) =>
@@ -37,7 +36,6 @@ export function RunningApp({ services }: { services: AppServices }): ReactElemen
   const account = useStore(services.session.store, (state) =>
     state.status === 'signedIn' ? state.services : null,
   );
-  useStorageProblemDialog(services);
 
   // Starting loads the Firebase SDK. A timer set from a frame callback runs after that frame is drawn.
   useEffect(() => {

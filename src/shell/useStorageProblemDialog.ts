@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import type { AppServices } from '../services/composition/appServices';
+import { useAppServices } from '../context/app';
 import type { StorageProblem } from '../services/storage/documentStorage';
 import { requestChoice } from '../ui/dialog';
 
@@ -17,15 +17,19 @@ const PROBLEM_TEXTS: Record<StorageProblem, { title: string; message: string }> 
   },
 };
 
-export function useStorageProblemDialog({
-  storageProblem,
-  dismissStorageProblem,
-}: AppServices): void {
+export function useStorageProblemDialog(): void {
+  const { storageProblem, dismissStorageProblem } = useAppServices();
   const problem = useStore(storageProblem);
+
   useEffect(() => {
     if (!problem) return;
-    void requestChoice({ ...PROBLEM_TEXTS[problem], choices: [], cancelLabel: 'OK' }).then(
-      dismissStorageProblem,
-    );
+    // A dialog that closes because the navigator changed was not read, and is shown again.
+    let isMounted = true;
+    void requestChoice({ ...PROBLEM_TEXTS[problem], choices: [], cancelLabel: 'OK' }).then(() => {
+      if (isMounted) dismissStorageProblem();
+    });
+    return () => {
+      isMounted = false;
+    };
   }, [problem, dismissStorageProblem]);
 }

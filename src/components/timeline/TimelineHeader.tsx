@@ -48,7 +48,7 @@ export function TimelineHeader({
             variant="title"
             role="heading"
             numberOfLines={1}
-            adjustsFontSizeToFit
+
             className="shrink"
           >
             {title}
