@@ -11,14 +11,12 @@ import { runProcess } from './processes';
 
 export const DEV_SERVER_PORT = 8081;
 
-/** Exports a minified, tree-shaken build of the Expo project in `projectDirectory` to its `dist/`. */
+/** Exports a minified build of the Expo project in `projectDirectory` to its `dist/`. */
 export function exportApp(projectDirectory: string, args: string[]): Promise<void> {
   return runProcess('expo', ['export', '--source-maps', ...args], {
     cwd: projectDirectory,
     env: {
       EXPO_UNSTABLE_HEADLESS: '1',
-      EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
-      EXPO_UNSTABLE_TREE_SHAKING: '1',
     },
   });
 }
