@@ -61,7 +61,7 @@ function measurePeakScore(weights: NetworkWeights, scene: Float32Array, roomDb: 
     loudFlags.push(measureLevelDb(frame) > roomDb + LOUDNESS_MARGIN_DB.medium);
     const loudCount = loudFlags.slice(-WINDOW_FRAME_COUNT).filter(Boolean).length;
     if (loudCount >= RECOGNISER_LOUD_FRAME_COUNT)
-      peakScore = Math.max(peakScore, recogniser.scoreWindow());
+      peakScore = Math.max(peakScore, recogniser.scoreWindow().sustained);
   }
   return peakScore;
 }

@@ -52,6 +52,7 @@ export interface CryDetector {
 
 export function createCryDetector({ sensitivity, useRecogniser }: CryDetectorOptions): CryDetector {
   const marginDb = LOUDNESS_MARGIN_DB[sensitivity];
+  const minimumScore = MINIMUM_CRY_SCORE[sensitivity];
   const baseline = createBaseline();
   const recogniser = useRecogniser ? createRecogniser(decodeWeights(encodedWeights)) : null;
   let input: { sampleRate: number; assembleFrames: FrameAssembler } | null = null;
@@ -64,8 +65,9 @@ export function createCryDetector({ sensitivity, useRecogniser }: CryDetectorOpt
     if (!recogniser) return loudCount >= RULE_LOUD_FRAME_COUNT ? 'crying' : null;
     const isLoudEnough = loudCount >= RECOGNISER_LOUD_FRAME_COUNT;
     if (!isLoudEnough && !isAudibleDuringWarmUp()) return null;
-    if (recogniser.scoreWindow() >= MINIMUM_CRY_SCORE[sensitivity]) return 'crying';
-    return isLoudEnough ? 'notCrying' : null;
+    const score = recogniser.scoreWindow();
+    if (score.sustained >= minimumScore) return 'crying';
+    return isLoudEnough && score.latest < minimumScore ? 'notCrying' : null;
   }
 
   function isAudibleDuringWarmUp(): boolean {

@@ -64,6 +64,12 @@ describe('in a quiet room', () => {
     expect(listVerdicts(createSettledDetector(), LOUD_NOISE)).toEqual(expected);
   });
 
+  test('a cry is confirmed over three frames, and is not declined meanwhile', () => {
+    const expected = [...Array(9).fill('loud'), 'crying'];
+
+    expect(listVerdicts(createSettledDetector(), CRY).slice(0, 10)).toEqual(expected);
+  });
+
   test('a cry from before resetWindow does not make later noise trigger', () => {
     const detector = createSettledDetector();
     listVerdicts(detector, CRY);
