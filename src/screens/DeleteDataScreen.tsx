@@ -8,6 +8,7 @@ import { OfflineNotice } from '../components/request/OfflineNotice';
 import { RequestButton } from '../components/request/RequestButton';
 import { useServerAction } from '../components/request/useServerAction';
 import { FactRow } from '../components/settings/FactRow';
+import { ExportOffer } from '../components/transfer/ExportOffer';
 import { useAccount } from '../context/account';
 import { useBabies } from '../context/babies';
 import { useSession } from '../context/session';
@@ -48,6 +49,7 @@ export function DeleteDataScreen(): ReactElement {
       }
     >
       <OfflineNotice purpose="delete your data" />
+      <ExportOffer />
       <RowGroup title="What will be deleted">
         <FactRow
           icon={UserX}

@@ -6,6 +6,7 @@ import { AccountCard } from '../components/settings/AccountCard';
 import { UnitSettings } from '../components/settings/UnitSettings';
 import { useSignOut } from '../components/settings/useSignOut';
 import { SyncStatusLine } from '../components/sync/SyncStatusLine';
+import { ExportRow } from '../components/transfer/ExportRow';
 import { useActiveBaby } from '../context/activeBaby';
 import { formatCount } from '../domain/text/plural';
 import { Button } from '../ui/Button';
@@ -14,7 +15,8 @@ import { FieldRow } from '../ui/FieldRow';
 
 export function SettingsScreen(): ReactElement {
   const { navigate } = useNavigation();
-  const { baby, members } = useActiveBaby();
+  const activeBaby = useActiveBaby();
+  const { baby, members } = activeBaby;
   const signOut = useSignOut();
 
   return (
@@ -55,6 +57,7 @@ export function SettingsScreen(): ReactElement {
           label="Import records"
           onPress={() => navigate('Import')}
         />
+        <ExportRow openBaby={activeBaby} />
         <FieldRow
           icon="shield-checkmark-outline"
           label="Privacy"

@@ -28,7 +28,7 @@ function deleteCacheEntry(entry: File | Directory): void {
   }
 }
 
-async function pickCsvFiles(maxByteCount: number): Promise<PickedFile[]> {
+async function pickAndReadFiles(maxByteCount: number): Promise<PickedFile[]> {
   const { assets } = await getDocumentAsync({ type: CSV_MEDIA_TYPES, multiple: true });
   return Promise.all(
     (assets ?? []).map(async ({ name, uri }) => {
@@ -49,6 +49,18 @@ function openExportRoot(): Directory {
 
 export function createFileExchange(): FileExchange {
   const getExportRoot = createLazyGetter(openExportRoot);
+  let isPicking = false;
+
+  // The native picker rejects a second request, as from a double tap.
+  async function pickCsvFiles(maxByteCount: number): Promise<PickedFile[]> {
+    if (isPicking) return [];
+    isPicking = true;
+    try {
+      return await pickAndReadFiles(maxByteCount);
+    } finally {
+      isPicking = false;
+    }
+  }
 
   async function shareCsvFile(fileName: string, text: string): Promise<void> {
     const directory = new Directory(getExportRoot(), randomUUID());

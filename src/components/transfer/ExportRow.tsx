@@ -39,7 +39,7 @@ export function ExportRow({ openBaby, label = 'Export records' }: ExportRowProps
     <FieldRow
       icon={status === 'pending' ? 'hourglass-outline' : 'share-outline'}
       label={label}
-      placeholder={status === 'pending' ? 'Preparing…' : 'CSV'}
+      hint={status === 'pending' ? 'Preparing the file…' : 'Everything, as a CSV file'}
       error={ERROR_MESSAGES[status]}
       onPress={() => void startExport()}
     />

@@ -67,8 +67,8 @@ function listValues(event: CareEvent, { babyName, members }: ExportNames): CsvVa
 }
 
 function formatLines(rows: CsvValue[][]): string {
-  // All text is quoted: a spreadsheet that splits at semicolons could otherwise start a cell, and
-  // with it a formula, in the middle of a note.
+  // All text is quoted: a spreadsheet that also splits at semicolons could otherwise start a cell,
+  // and with it a formula, in the middle of a note.
   const csv = unparse(rows, {
     newline: NEWLINE,
     escapeFormulae: ESCAPED_TEXT_PATTERN,

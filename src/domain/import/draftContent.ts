@@ -1,5 +1,6 @@
 import { createEventContent, type EventContent } from '../events/careEvent';
 import { EVENT_LIMITS } from '../events/eventLimits';
+import { formatDuration } from '../time/duration';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/units';
 import { joinDetails } from '../totals/displayFormat';
 import { cleanCellText } from './cellText';
@@ -10,16 +11,27 @@ import { toInstant } from './timestamps';
 
 /** Covers a file written in a time zone ahead of the device's. */
 const FUTURE_TOLERANCE_MS = DAY_MS;
+/** Exports round the start, the end and the duration to minutes separately. */
+const ROUNDING_TOLERANCE_MS = 2 * MINUTE_MS;
+
+function spansClockChange(startAt: number, endAt: number): boolean {
+  return new Date(startAt).getTimezoneOffset() !== new Date(endAt).getTimezoneOffset();
+}
 
 function resolveEnd({ end, durationMs }: EventDraft, startAt: number): number | null {
-  const durationEndAt = durationMs ? startAt + durationMs : null;
-  if (!end) return durationEndAt;
-  const endAt = toInstant(end);
-  // Across a daylight saving change, clock times are an hour off and the duration is right.
-  const spansClockChange =
-    durationEndAt !== null && Math.abs(Math.abs(endAt - durationEndAt) - HOUR_MS) <= MINUTE_MS;
-  if (spansClockChange) return durationEndAt;
-  return endAt === startAt ? durationEndAt : endAt;
+  const endAt = end ? toInstant(end) : startAt;
+  if (!durationMs) return endAt === startAt ? null : endAt;
+  const durationEndAt = startAt + durationMs;
+  // When clocks go back, an hour occurs twice, and only the duration says which one `end` is in.
+  const isInRepeatedHour =
+    Math.abs(endAt + HOUR_MS - durationEndAt) <= ROUNDING_TOLERANCE_MS &&
+    (endAt < startAt || spansClockChange(endAt, durationEndAt));
+  return endAt === startAt || isInRepeatedHour ? durationEndAt : endAt;
+}
+
+function findTimingWarning({ durationMs }: EventDraft, spanMs: number): string | undefined {
+  if (!durationMs || Math.abs(spanMs - durationMs) <= ROUNDING_TOLERANCE_MS) return undefined;
+  return `Its duration says ${formatDuration(durationMs)}, but start and end are ${formatDuration(spanMs)} apart. Those are used.`;
 }
 
 function resolveTimes(draft: EventDraft, now: number): Pick<EventContent, 'startAt' | 'endAt'> {
@@ -56,8 +68,10 @@ export function resolveDraft(
 
   const violation = findLimitViolation(content);
   if (violation) throw new RowError(violation);
-  return {
-    content,
-    warning: isTooLong ? `The note is cut to ${maxNoteLength} characters.` : draft.warning,
-  };
+  const warnings = [
+    draft.warning,
+    findTimingWarning(draft, (endAt ?? startAt) - startAt),
+    isTooLong && `The note is cut to ${maxNoteLength} characters.`,
+  ];
+  return { content, warning: warnings.filter(Boolean).join(' ') || undefined };
 }

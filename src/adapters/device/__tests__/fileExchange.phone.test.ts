@@ -49,6 +49,15 @@ test('a cancelled picker gives no files', async () => {
   expect(await createFileExchange().pickCsvFiles(3)).toEqual([]);
 });
 
+test('a second request while the picker is open gives no files', async () => {
+  mockPickedFile('a,b');
+  const { pickCsvFiles } = createFileExchange();
+  expect(await Promise.all([pickCsvFiles(3), pickCsvFiles(3)])).toMatchObject([
+    [{ name: 'log.csv' }],
+    [],
+  ]);
+});
+
 test('shares the text under its file name', async () => {
   expect(await shareText('a,b')).toEqual({
     uri: expect.stringMatching(/\/Mina\.csv$/),

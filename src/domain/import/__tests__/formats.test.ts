@@ -84,6 +84,14 @@ describe('Huckleberry', () => {
     expect(getActiveDuration(sleep)).toBe(expectedMinutes * MINUTE_MS);
   });
 
+  test('uses the end, with a warning, when the duration contradicts it', () => {
+    const preview = previewText(
+      buildHuckleberryCsv('Sleep,2021-03-18 13:00,2021-03-18 14:00,02:00'),
+    );
+    expect(preview.records[0].content.endAt).toBe(getInstant('14:00'));
+    expect(preview.changedRows[0].reason).toContain('duration says 2 h');
+  });
+
   test('reads times in the device’s time zone', () => {
     const text = buildHuckleberryCsv('Bath,2021-07-01 09:00,,,,,,');
     const [bath] = runInTimeZone('Europe/Berlin', () => readContents(text));

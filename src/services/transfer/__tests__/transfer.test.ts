@@ -64,7 +64,7 @@ test('an export fetches months that are not on the device', async () => {
   }));
   await runImport(mom, history);
   const dad = await family.addDevice({ userId: 'dad', cacheBudget: createCacheBudget(10_000) });
-  expect(dad.log.findEvent(history[0].id)).toBeUndefined();
+  expect(dad.log.findEvent(history[300].id)).toBeUndefined();
   await runExport(dad);
   expect(readIds(sharedTexts[0])).toEqual(history.map(({ id }) => id));
 });
