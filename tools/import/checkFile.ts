@@ -17,7 +17,7 @@ import {
   type RefusedFile,
 } from '../../src/services/transfer/importFiles';
 
-export interface CheckOptions extends Partial<FileSettings> {
+interface CheckOptions extends Partial<FileSettings> {
   babyName?: string;
 }
 
