@@ -1,7 +1,7 @@
 rules_version = '2';
 
-// Everything not allowed below is denied, including all client access to rateLimits and purgeLogs.
-// The limits repeat those in src/domain/; test/rules/ checks that they agree.
+// Everything not allowed below is denied, including all client access to babyDeletions, rateLimits
+// and purgeLogs. The limits repeat those in src/domain/; test/rules/ checks that they agree.
 service cloud.firestore {
   match /databases/{database}/documents {
     function isUser(userId) {

@@ -8,6 +8,7 @@ export const {
   copyDisplayName,
   createBaby,
   createInvite,
+  deleteBaby,
   joinWithInvite,
   leaveBaby,
   notifyFamily,

@@ -14,6 +14,7 @@ import { notifyFamily } from './events/notifyFamily';
 import { copyDisplayName } from './family/copyDisplayName';
 import { createBaby } from './family/createBaby';
 import { createInvite } from './family/createInvite';
+import { deleteBaby } from './family/deleteBaby';
 import { joinWithInvite } from './family/joinWithInvite';
 import { leaveBaby } from './family/leaveBaby';
 import { removeMember } from './family/removeMember';
@@ -38,6 +39,7 @@ export function createFunctions({ app, pushGateway }: FunctionDependencies): Clo
     joinWithInvite: createCallable(app, 'joinWithInvite', joinWithInvite),
     removeMember: createCallable(app, 'removeMember', removeMember),
     leaveBaby: createCallable(app, 'leaveBaby', leaveBaby),
+    deleteBaby: createCallable(app, 'deleteBaby', deleteBaby),
     requestDeletion: createCallable(app, 'requestDeletion', requestDeletion),
     applyEdit: createCallable(app, 'applyEdit', applyEdit),
 

@@ -10,6 +10,7 @@ import type {
 import type { EventDocument } from '../../src/domain/events/eventDocument';
 import { COLLECTIONS, getEventsPath } from '../../src/domain/server/collections';
 import type {
+  BabyDeletionDocument,
   BabyDocument,
   DeletionRequestDocument,
   InviteDocument,
@@ -31,6 +32,7 @@ export interface Database {
   invites: CollectionReference<InviteDocument>;
   reminderSettings: CollectionReference<ReminderSettingsDocument>;
   deletionRequests: CollectionReference<DeletionRequestDocument>;
+  babyDeletions: CollectionReference<BabyDeletionDocument>;
   rateLimits: CollectionReference<RateLimitDocument>;
   purgeLogs: CollectionReference<PurgeLogDocument>;
   /** The events of every baby. */
@@ -61,6 +63,7 @@ export function createDatabase(firestore: Firestore): Database {
     invites: getCollection(COLLECTIONS.invites),
     reminderSettings: getCollection(COLLECTIONS.reminderSettings),
     deletionRequests: getCollection(COLLECTIONS.deletionRequests),
+    babyDeletions: getCollection(COLLECTIONS.babyDeletions),
     rateLimits: getCollection(COLLECTIONS.rateLimits),
     purgeLogs: getCollection(COLLECTIONS.purgeLogs),
     allEvents: firestore

@@ -21,4 +21,6 @@ export interface FamilyServer {
   joinWithInvite(code: string, displayName: string): Promise<Family>;
   removeMember(babyId: string, userId: string): Promise<void>;
   leaveBaby(babyId: string): Promise<void>;
+  /** Ends every membership at once. The server removes the baby and its events later. */
+  deleteBaby(babyId: string): Promise<void>;
 }

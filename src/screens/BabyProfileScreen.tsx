@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { BabyFields } from '../components/baby/BabyFields';
+import { DeleteBabyCard } from '../components/baby/DeleteBabyCard';
 import { SEX_OPTIONS } from '../components/baby/sexOptions';
 import { useBabyForm } from '../components/baby/useBabyForm';
 import { Screen } from '../components/common/Screen';
@@ -41,10 +42,11 @@ function EditableProfile({ baby }: { baby: Baby }): ReactElement {
       title={TITLE}
       footer={<RequestButton action={action} label="Save" onPress={submitForm} />}
     >
-      <OfflineNotice purpose="change the profile" />
+      <OfflineNotice purpose="change or delete the profile" />
       <Card>
         <BabyFields control={control} />
       </Card>
+      <DeleteBabyCard />
     </Screen>
   );
 }

@@ -122,6 +122,32 @@ test('leaving fails with an explanation offline and succeeds on retry', async ({
   await expect.poll(() => listStoredKeys(page, babyId)).toEqual([]);
 });
 
+test("the owner deletes one of two babies, and a member's device drops its copy", async ({
+  openDevice,
+}) => {
+  const { owner, member, babyId } = await createFamily();
+  const [ownerPage, memberPage] = await Promise.all([
+    openDevice({ login: owner }),
+    openDevice({ login: member }),
+  ]);
+  await logDiaper(memberPage);
+  await openSetting(ownerPage, 'Baby profile');
+  await createBaby([owner], 'Juno');
+
+  await expect(getButton(ownerPage, /^Export records first/)).toBeVisible();
+  await getButton(ownerPage, 'Delete Mina').click();
+  await expect(ownerPage.getByRole('alertdialog')).toContainText('for Dad and you');
+  await chooseInDialog(ownerPage, 'Delete for good');
+
+  await expect(getVisibleText(ownerPage, 'Mina’s profile was deleted')).toBeVisible();
+  await getButton(ownerPage, 'Back').click();
+  await expect(getHomeTitle(ownerPage, 'Juno')).toBeVisible();
+  await expect(getVisibleText(memberPage, 'You are no longer in Mina’s family')).toBeVisible();
+  for (const page of [ownerPage, memberPage]) {
+    expect(await listStoredKeys(page, babyId)).toEqual([]);
+  }
+});
+
 test('the owner renames the baby', async ({ openDevice }) => {
   const { owner } = await createFamily();
   const page = await openDevice({ login: owner });

@@ -216,3 +216,13 @@ describe('a caller outside the family', () => {
     expect(response).toMatchObject({ outcome: 'not-member', event: null });
   });
 });
+
+test('an edit keeps a field that a later release added to the event', async () => {
+  const event = await storeOwnerEvent();
+  const reference = server.database.getEvents(babyId).doc(event.id);
+  await reference.update('temperatureC', 37.2);
+
+  await sendEdit('update', editEvent(event));
+
+  expect((await reference.get()).data()).toMatchObject({ note: 'Edited', temperatureC: 37.2 });
+});

@@ -21,6 +21,7 @@ const ACTIVE_USER_CALLABLES: CallableName[] = [
   'joinWithInvite',
   'removeMember',
   'leaveBaby',
+  'deleteBaby',
   'applyEdit',
 ];
 const ALL_CALLABLES: CallableName[] = [...ACTIVE_USER_CALLABLES, 'requestDeletion'];
@@ -32,6 +33,7 @@ function buildRequests(): CallableRequests {
     joinWithInvite: { code: 'ABC234', displayName: 'Sam' },
     removeMember: { babyId, userId: 'member' },
     leaveBaby: { babyId },
+    deleteBaby: { babyId },
     requestDeletion: {},
     applyEdit: {
       operation: 'create',

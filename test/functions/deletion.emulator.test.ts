@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { getAuth } from 'firebase-admin/auth';
-import type { Query } from 'firebase-admin/firestore';
+import { BulkWriter, type Query } from 'firebase-admin/firestore';
 
 import { createServerContext } from '../../functions/src/context';
 import { PAGE_SIZE } from '../../functions/src/paging';
@@ -162,6 +162,19 @@ describe('purgeExpiredData', () => {
 
     expect(await readOwnerId()).toBeUndefined();
     expect(await countDocuments(database.getEvents(babyId))).toBe(0);
+  });
+
+  test("keeps a baby's id reserved while any of its events remain", async () => {
+    await server.storeEvents([buildOwnerEvent()]);
+    await requestDeletion(ownerId);
+    const deleteSpy = jest
+      .spyOn(BulkWriter.prototype, 'delete')
+      .mockRejectedValueOnce(new Error('Firestore is unavailable'));
+    await expect(server.runPurge()).rejects.toThrow('purge step(s) failed');
+    deleteSpy.mockRestore();
+
+    const request = { babyId, profile: BABY_PROFILE, displayName: 'Alex' };
+    await expectRefusal(server.callAs(randomUUID(), 'createBaby', request), 'baby-id-in-use');
   });
 
   test('marks a deletion request done', async () => {

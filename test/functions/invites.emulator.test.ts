@@ -125,6 +125,20 @@ describe('joinWithInvite', () => {
     await server.callAs(ownerId, 'removeMember', { babyId, userId: guestId });
     await expectRefusal(joinAs(guestId), 'code-used');
   });
+
+  test('does not readmit a removed member with an earlier code that they left unused', async () => {
+    await joinAs(guestId, await createCode());
+    await server.callAs(ownerId, 'removeMember', { babyId, userId: guestId });
+    await expectRefusal(joinAs(guestId), 'code-unknown');
+  });
+
+  test('accepts a code that was created between a removal and its retry', async () => {
+    await joinAs(guestId);
+    await server.callAs(ownerId, 'removeMember', { babyId, userId: guestId });
+    const laterCode = await createCode();
+    await server.callAs(ownerId, 'removeMember', { babyId, userId: guestId });
+    expect(await joinAs(randomUUID(), laterCode)).toMatchObject({ baby: { id: babyId } });
+  });
 });
 
 describe('the limit on wrong codes', () => {

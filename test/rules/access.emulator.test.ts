@@ -118,6 +118,7 @@ const ACCESS_CASES: AccessCase[] = [
     change: { failureCount: 0 },
     allowed: {},
   },
+  { path: 'babyDeletions/baby', data: { requestedAt: 1 }, change: { requestedAt: 2 }, allowed: {} },
   { path: 'purgeLogs/baby', data: { eventIds: ['event'] }, change: { eventIds: [] }, allowed: {} },
   { path: 'plans/owner', data: { plan: 'free' }, change: { plan: 'premium' }, allowed: {} },
 ];

@@ -35,7 +35,8 @@ async function writeEdit(
   const result = decideEdit(request, stored, now);
   if (result.outcome === 'applied') {
     const metadata = { updatedBy: callerId, syncedAt: FieldValue.serverTimestamp() };
-    transaction.set(snapshot.ref, toEventDocument(result.event, metadata));
+    // Merging keeps the fields of a later release, which an older app does not send.
+    transaction.set(snapshot.ref, toEventDocument(result.event, metadata), { merge: true });
   }
   return result;
 }

@@ -1,35 +1,45 @@
+import type { Query } from 'firebase-admin/firestore';
+
 import type { ServerContext } from '../context';
 import type { Database } from '../database';
-import { readPages } from '../paging';
 import { deleteAccount } from '../deletion/deleteAccount';
+import { readPages } from '../paging';
 
-async function deleteBaby(database: Database, babyId: string): Promise<void> {
-  await database.firestore.recursiveDelete(database.babies.doc(babyId));
-  await database.purgeLogs.doc(babyId).delete();
+/**
+ * The baby's document reserves its id, so it outlives the events. Otherwise a former member could
+ * create a baby with that id and read what an interrupted purge left.
+ */
+async function purgeBaby(database: Database, babyId: string): Promise<void> {
+  await database.firestore.recursiveDelete(database.getEvents(babyId));
+  await database.firestore
+    .batch()
+    .delete(database.babies.doc(babyId))
+    .delete(database.purgeLogs.doc(babyId))
+    .delete(database.babyDeletions.doc(babyId))
+    .commit();
 }
 
-async function finishDeletion(context: ServerContext, userId: string): Promise<void> {
+async function finishAccountDeletion(context: ServerContext, userId: string): Promise<void> {
   const { database } = context;
   await deleteAccount(context, userId);
 
   // Read after deleteAccount, which can add to orphanedBabyIds.
   const deletionRequest = await database.deletionRequests.doc(userId).get();
   for (const babyId of deletionRequest.data()?.orphanedBabyIds ?? []) {
-    await deleteBaby(database, babyId);
+    await purgeBaby(database, babyId);
   }
   await deletionRequest.ref.update({ status: 'done', orphanedBabyIds: [] });
 }
 
-/** Completes pending deletion requests, oldest first. One that fails does not block the rest. */
-export async function finishDeletions(context: ServerContext): Promise<void> {
-  const pendingRequests = context.database.deletionRequests
-    .where('status', '==', 'pending')
-    .orderBy('requestedAt');
+/** Completes `requests`, oldest first. One that fails does not block the rest. */
+async function finishRequests<Request>(
+  requests: Query<Request>,
+  finishRequest: (id: string) => Promise<void>,
+): Promise<void> {
   const errors: unknown[] = [];
-
-  for await (const page of readPages(pendingRequests)) {
-    for (const { id: userId } of page) {
-      await finishDeletion(context, userId).catch((error: unknown) => errors.push(error));
+  for await (const page of readPages(requests.orderBy('requestedAt'))) {
+    for (const { id } of page) {
+      await finishRequest(id).catch((error: unknown) => errors.push(error));
     }
   }
   if (errors.length > 0) {
@@ -38,4 +48,13 @@ export async function finishDeletions(context: ServerContext): Promise<void> {
       `${errors.length} deletion request(s) failed and remain pending`,
     );
   }
+}
+
+export function finishAccountDeletions(context: ServerContext): Promise<void> {
+  const pendingRequests = context.database.deletionRequests.where('status', '==', 'pending');
+  return finishRequests(pendingRequests, (userId) => finishAccountDeletion(context, userId));
+}
+
+export function finishBabyDeletions({ database }: ServerContext): Promise<void> {
+  return finishRequests(database.babyDeletions, (babyId) => purgeBaby(database, babyId));
 }

@@ -1,7 +1,7 @@
 import { DAY_MS } from '../../../src/domain/time/units';
 import type { ServerContext } from '../context';
 import { deleteQueryResults } from '../paging';
-import { finishDeletions } from './finishDeletions';
+import { finishAccountDeletions, finishBabyDeletions } from './finishDeletions';
 import { purgeTombstones } from './purgeTombstones';
 
 /** While an expired invite is kept, its code is refused as expired instead of as unknown. */
@@ -15,7 +15,8 @@ function purgeInvites({ database, now }: ServerContext): Promise<void> {
 /** Runs every step even if an earlier one fails. The next run resumes whatever remains. */
 export async function purgeExpiredData(context: ServerContext): Promise<void> {
   const errors: unknown[] = [];
-  for (const runStep of [finishDeletions, purgeTombstones, purgeInvites]) {
+  const steps = [finishAccountDeletions, finishBabyDeletions, purgeTombstones, purgeInvites];
+  for (const runStep of steps) {
     await runStep(context).catch((error: unknown) => errors.push(error));
   }
   if (errors.length > 0) throw new AggregateError(errors, `${errors.length} purge step(s) failed`);

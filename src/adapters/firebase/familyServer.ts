@@ -102,5 +102,8 @@ export function createFamilyServer({
     async leaveBaby(babyId) {
       await sendRequest('leaveBaby', { babyId });
     },
+    async deleteBaby(babyId) {
+      await sendRequest('deleteBaby', { babyId });
+    },
   };
 }

@@ -10,7 +10,7 @@ import { reportFailure } from '../../ui/toast';
 function describeRemoval({ unsentEditCount }: Removal): string {
   const lostEdits =
     unsentEditCount > 0 ? ` ${formatCount(unsentEditCount, 'change')} could not be sent.` : '';
-  return `The records have been taken off this phone.${lostEdits} A new invite code lets you join again.`;
+  return `The records have been taken off this phone.${lostEdits} Unless the profile was deleted, a new invite code lets you join again.`;
 }
 
 export function RemovalNotice(): ReactElement {

@@ -34,7 +34,7 @@ export function MemberList(): ReactElement {
   async function confirmRemoval(member: Membership): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: `Remove ${member.displayName}?`,
-      message: `They will no longer see or log ${baby.name}’s care. What they already logged stays.`,
+      message: `They will no longer see or log ${baby.name}’s care. What they already logged stays. Unused invite codes stop working.`,
       confirmLabel: 'Remove',
       isDestructive: true,
     });

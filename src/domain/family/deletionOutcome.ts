@@ -12,3 +12,12 @@ export function describeDeletionOutcome({ baby, members }: Family, userId: strin
     ? `${successor.displayName} becomes the owner. ${recordsOutcome}`
     : recordsOutcome;
 }
+
+/** Tells the owner what deleting the baby removes, and for whom. */
+export function describeBabyDeletion({ baby, members }: Family): string {
+  const otherNames = members
+    .filter(({ userId }) => userId !== baby.ownerId)
+    .map(({ displayName }) => displayName);
+  const people = otherNames.length > 0 ? `${otherNames.join(', ')} and you` : 'you';
+  return `The profile, every record and the reminders are deleted for ${people}, on every phone. Invite codes stop working.`;
+}

@@ -21,6 +21,7 @@ export const REQUEST_SCHEMAS = {
   joinWithInvite: z.strictObject({ code: z.string(), displayName: displayNameSchema }),
   removeMember: z.strictObject({ babyId: idSchema, userId: idSchema }),
   leaveBaby: z.strictObject({ babyId: idSchema }),
+  deleteBaby: z.strictObject({ babyId: idSchema }),
   requestDeletion: z.strictObject({}),
   /** A soft delete is an `update` whose event has `deleted` set. */
   applyEdit: z.strictObject({ operation: z.enum(['create', 'update']), event: careEventSchema }),
@@ -41,6 +42,7 @@ export interface CallableResponses {
   joinWithInvite: { baby: Baby; membership: Membership; wasAlreadyMember: boolean };
   removeMember: null;
   leaveBaby: null;
+  deleteBaby: null;
   requestDeletion: null;
   /** `serverTime` lets the device correct its clock offset. */
   applyEdit: EditResult & { serverTime: number };

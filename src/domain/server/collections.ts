@@ -7,6 +7,7 @@ export const COLLECTIONS = {
   invites: 'invites',
   reminderSettings: 'reminderSettings',
   deletionRequests: 'deletionRequests',
+  babyDeletions: 'babyDeletions',
   rateLimits: 'rateLimits',
   purgeLogs: 'purgeLogs',
 } as const;

@@ -56,6 +56,9 @@ export type DeletionRequestDocument = Versioned<{
   orphanedBabyIds: string[];
 }>;
 
+/** `babyDeletions/{babyId}`: a baby that its owner deleted and the purge has yet to remove. */
+export type BabyDeletionDocument = Versioned<{ requestedAt: number }>;
+
 /** `rateLimits/{userId}`: the account's failed attempts to join with an invite code. */
 export type RateLimitDocument = Versioned<{ failureCount: number; windowEndAt: number }>;
 

@@ -6,7 +6,7 @@ const REFUSAL_MESSAGES = {
   'birth-date-in-future': 'The birth date cannot be in the future.',
   'code-expired': 'Code expired',
   'code-used': 'This code has already been used. Ask for a new one.',
-  'code-unknown': 'No invite has this code. Check it and try again.',
+  'code-unknown': 'No invite has this code. Check it, or ask for a new one.',
   'too-many-attempts': 'Too many wrong codes. Try again in an hour.',
   'not-owner': 'Only the owner can do this.',
   'last-owner': 'You are the only owner, so you cannot leave this family.',

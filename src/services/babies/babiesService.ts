@@ -35,6 +35,8 @@ export interface BabiesService extends Service {
   updateBaby(babyId: string, profile: BabyProfile): Promise<void>;
   removeMember(babyId: string, userId: string): Promise<void>;
   leaveBaby(babyId: string): Promise<void>;
+  /** For the owner: deletes the baby and its events for the whole family. */
+  deleteBaby(babyId: string): Promise<void>;
   dismissRemoval(babyId: string): Promise<void>;
   /** Contacts the server now instead of after the client's backoff delay. */
   reconnect(): void;
@@ -88,6 +90,8 @@ export async function openBabiesService(
   async function applyBabyIds(babyIds: readonly string[]): Promise<void> {
     confirmedBabyIds = babyIds;
     babyIds.forEach((babyId) => unconfirmedBabyIds.delete(babyId));
+    // After damage to the stored list, nothing else refers to the data of a former baby.
+    if (!registry.store.getState().isKnown) await registry.removeStoredDataExcept(babyIds);
     if (babyIds.length === 0) registry.markKnown();
     for (const openBaby of registry.store.getState().babies) {
       const { id } = openBaby.baby;
@@ -119,10 +123,11 @@ export async function openBabiesService(
     });
   }
 
-  async function leaveBaby(babyId: string): Promise<void> {
+  /** Removes the baby from this device, without a notice, once `sendRequest` has succeeded. */
+  async function endMembership(babyId: string, sendRequest: () => Promise<void>): Promise<void> {
     leavingBabyIds.add(babyId);
     try {
-      await backend.family.leaveBaby(babyId);
+      await sendRequest();
       await enqueue(async () => {
         const openBaby = registry.findBaby(babyId);
         confirmedBabyIds = confirmedBabyIds.filter((id) => id !== babyId);
@@ -156,7 +161,8 @@ export async function openBabiesService(
         members: members.filter((member) => member.userId !== userId),
       }));
     },
-    leaveBaby,
+    leaveBaby: (babyId) => endMembership(babyId, () => backend.family.leaveBaby(babyId)),
+    deleteBaby: (babyId) => endMembership(babyId, () => backend.family.deleteBaby(babyId)),
     dismissRemoval,
     reconnect: () => runInBackground('reset the connection', backend.events.resetConnection(0)),
     start() {

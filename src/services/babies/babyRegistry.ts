@@ -31,6 +31,8 @@ interface BabyRegistry extends Service {
   saveFamily(family: Family): Promise<void>;
   /** Disposes of the baby's services and destroys its stored data and notifications. */
   removeBaby(openBaby: OpenBaby): Promise<void>;
+  /** `babyIds` must include every open baby. */
+  removeStoredDataExcept(babyIds: readonly string[]): Promise<void>;
 }
 
 /** Returns `previous` when `next` has the same content, so subscribers do not re-render. */
@@ -47,6 +49,7 @@ export async function openBabyRegistry(
     babies: [],
     activeBabyId: null,
   }));
+  const babiesStorage = storage.createScope('babies');
   const babyScopes = new Map<string, DocumentStorage>();
   const enqueueWrite = createSerialQueue();
   let isStarted = false;
@@ -61,7 +64,7 @@ export async function openBabyRegistry(
 
   async function openFamily(family: Family): Promise<OpenBaby> {
     const babyId = family.baby.id;
-    const babyScope = storage.createScope(`babies/${babyId}`);
+    const babyScope = babiesStorage.createScope(babyId);
     babyScopes.set(babyId, babyScope);
     const getBabyName = (): string => (findBaby(babyId) ?? family).baby.name;
     return toOpenBaby(
@@ -145,6 +148,12 @@ export async function openBabyRegistry(
       await cancelNotifications(baby.id);
       // Stored last: after a kill the baby reopens, and the next snapshot repeats the removal.
       persist();
+    },
+    async removeStoredDataExcept(babyIds) {
+      for (const key of await babiesStorage.listKeys()) {
+        const [babyId] = key.split('/');
+        if (!babyIds.includes(babyId)) await babiesStorage.remove(key);
+      }
     },
     start() {
       isStarted = true;

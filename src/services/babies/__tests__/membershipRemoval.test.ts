@@ -17,6 +17,24 @@ describe('fault 13: removal by the owner', () => {
     expect(device.listStoredKeys('babies/mina')).toEqual([]);
   });
 
+  test('destroys the stored copy when the list of families was damaged', async () => {
+    const device = await createSignedInDevice('member');
+    await device.setSyncStatus({ pendingEditCount: 1 });
+    await device.session.signOut();
+    await removeMember(device);
+    device.keyValueStorage.items.set(device.listStoredKeys('families')[0], '{');
+    await device.signIn(device.member);
+    expect(device.listStoredKeys('babies/mina')).toEqual([]);
+  });
+
+  test("keeps a current baby's edits when the list of families was damaged", async () => {
+    const device = await createSignedInDevice('member');
+    await device.setSyncStatus({ pendingEditCount: 1 });
+    device.keyValueStorage.items.set(device.listStoredKeys('families')[0], '{');
+    await device.restart();
+    expect(device.getPendingEditCount()).toBe(1);
+  });
+
   test('cancels only the notifications of that baby', async () => {
     const device = await createSignedInDevice('member');
     await device.scheduleNotification('feed-mina');
@@ -113,6 +131,38 @@ describe('leaving', () => {
     const device = await createSignedInDevice('owner');
     await expect(device.getBabies().leaveBaby('mina')).rejects.toMatchObject({
       reason: 'last-owner',
+    });
+    expect(device.getBabyIds()).toEqual(['mina']);
+  });
+});
+
+describe('deleting a baby', () => {
+  test.each([
+    ['the snapshot', false],
+    ['the response', true],
+  ])('shows the owner no notice when %s arrives first', async (_, areSnapshotsPaused) => {
+    const device = await createSignedInDevice('owner');
+    device.connection.setSnapshotsPaused(areSnapshotsPaused);
+    await device.getBabies().deleteBaby('mina');
+    expect(device.getBabyIds()).toEqual([]);
+    device.connection.setSnapshotsPaused(false);
+    await flushPromises();
+    expect(device.getBabies().removals.getState()).toEqual([]);
+  });
+
+  test("destroys a member's stored copy", async () => {
+    const device = await createSignedInDevice('member');
+    await device.setSyncStatus({ pendingEditCount: 1 });
+    device.server.deleteBaby('mina');
+    await flushPromises();
+    expect(device.listStoredKeys('babies/mina')).toEqual([]);
+  });
+
+  test('rejects offline and keeps the baby', async () => {
+    const device = await createSignedInDevice('owner');
+    await device.setOnline(false);
+    await expect(device.getBabies().deleteBaby('mina')).rejects.toMatchObject({
+      reason: 'unreachable',
     });
     expect(device.getBabyIds()).toEqual(['mina']);
   });
