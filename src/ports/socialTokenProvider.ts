@@ -11,6 +11,17 @@ export interface SocialToken {
   displayName?: string;
 }
 
+/** What iOS issues in place of an access token. */
+export interface AppleAuthorizationCode {
+  type: 'authorizationCode';
+  code: string;
+  bundleId: string;
+  /** From the same prompt. It shows which Apple account `code` belongs to. */
+  identity: SocialToken;
+}
+
+export type RevocationToken = AppleAuthorizationCode | { type: 'accessToken'; accessToken: string };
+
 /** Obtains an identity token from Google or Apple. An entry hands in only those that can work. */
 export interface SocialTokenProvider {
   method: SocialMethod;
@@ -19,4 +30,6 @@ export interface SocialTokenProvider {
    * cancelled, or a browser popup completed the sign-in itself.
    */
   requestToken(): Promise<SocialToken | null>;
+  /** Apple only: prompts the signed-in user again. Resolves to null when they cancel. */
+  requestRevocationToken?(): Promise<RevocationToken | null>;
 }

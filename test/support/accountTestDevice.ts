@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import type { User } from '../../src/domain/account/user';
+import type { SocialTokenProvider } from '../../src/ports/socialTokenProvider';
 import { openSessionService } from '../../src/services/account/sessionService';
 import { openBabiesService } from '../../src/services/babies/babiesService';
 import type { AccountScope, BabyScope } from '../../src/services/scope';
@@ -50,6 +51,7 @@ export async function createAccountTestDevice() {
   const keyValueStorage = createMemoryStorage();
   const notifier = createFakeNotifier();
   const backends: ReturnType<typeof connection.openBackend>[] = [];
+  const socialTokenProviders: SocialTokenProvider[] = [];
   const recordingOwnerIds = new Set([owner.id, member.id]);
 
   const openSession = () =>
@@ -57,6 +59,7 @@ export async function createAccountTestDevice() {
       clock,
       notifier,
       auth: connection.auth,
+      socialTokenProviders,
       storage: createTestStorage(keyValueStorage).storage,
       openAccountServices,
       openBackend(userId: string) {
@@ -82,6 +85,7 @@ export async function createAccountTestDevice() {
     keyValueStorage,
     notifier,
     backends,
+    socialTokenProviders,
     recordingOwnerIds,
     owner,
     member,

@@ -91,6 +91,11 @@ export function createFakeAccountBackend(getTime: () => number = Date.now) {
     changes.emit();
   }
 
+  function deleteBaby(babyId: string) {
+    families.delete(babyId);
+    changes.emit();
+  }
+
   function setRecord(userId: string, record: AccountRecord) {
     records.set(userId, record);
     changes.emit();
@@ -183,6 +188,8 @@ export function createFakeAccountBackend(getTime: () => number = Date.now) {
         return user;
       },
       sendPasswordReset: () => sendRequest(() => undefined),
+      isAppleLinked: () => currentUser?.signInMethod === 'apple',
+      revokeAppleToken: () => sendRequest(() => undefined),
       signOut: async () => void setCurrentUser(null),
     };
 
@@ -235,6 +242,12 @@ export function createFakeAccountBackend(getTime: () => number = Date.now) {
           if (families.get(babyId)?.baby.ownerId === userId) throw new RefusalError('last-owner');
           removeMember(babyId, userId);
         }),
+      deleteBaby: (babyId) =>
+        sendRequest(() => {
+          const family = families.get(babyId);
+          if (family && family.baby.ownerId !== userId) throw new RefusalError('not-owner');
+          deleteBaby(babyId);
+        }),
     });
 
     return {
@@ -266,6 +279,7 @@ export function createFakeAccountBackend(getTime: () => number = Date.now) {
     addMember,
     updateBaby,
     removeMember,
+    deleteBaby,
     setRecord,
     deleteUser,
     connectDevice,

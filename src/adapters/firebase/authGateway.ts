@@ -5,6 +5,8 @@ import {
   GoogleAuthProvider,
   OAuthProvider,
   onAuthStateChanged,
+  reauthenticateWithCredential,
+  revokeAccessToken,
   sendPasswordResetEmail,
   signInWithCredential,
   signInWithEmailAndPassword,
@@ -16,7 +18,8 @@ import {
 import { getErrorCode, RequestError } from '../../domain/account/requestError';
 import { deriveDisplayName, type SignInMethod, type User } from '../../domain/account/user';
 import type { AuthGateway } from '../../ports/authGateway';
-import type { SocialToken } from '../../ports/socialTokenProvider';
+import type { RevocationToken, SocialToken } from '../../ports/socialTokenProvider';
+import { revokeAuthorizationCode } from './appleRevocation';
 import { throwRequestError } from './requestErrors';
 
 const METHODS_BY_PROVIDER_ID: Partial<Record<string, SignInMethod>> = {
@@ -56,6 +59,14 @@ function throwTokenError(error: unknown): never {
   throwRequestError(error);
 }
 
+async function revokeAppleToken(auth: Auth, token: RevocationToken): Promise<void> {
+  const user = auth.currentUser;
+  if (!user) throw new RequestError('session-expired');
+  if (token.type === 'accessToken') return revokeAccessToken(auth, token.accessToken);
+  await reauthenticateWithCredential(user, createCredential(token.identity));
+  await revokeAuthorizationCode(auth, user, token);
+}
+
 export function createAuthGateway(getAuth: () => Auth): AuthGateway {
   return {
     subscribe: (listener) => onAuthStateChanged(getAuth(), listener),
@@ -90,6 +101,10 @@ export function createAuthGateway(getAuth: () => Auth): AuthGateway {
         if (getErrorCode(error) !== 'auth/user-not-found') throwRequestError(error);
       }
     },
+    isAppleLinked: () =>
+      getAuth().currentUser?.providerData.some(({ providerId }) => providerId === 'apple.com') ??
+      false,
+    revokeAppleToken: (token) => revokeAppleToken(getAuth(), token).catch(throwRequestError),
     signOut: () => signOut(getAuth()),
   };
 }

@@ -3,11 +3,16 @@ import {
   getAuth,
   GoogleAuthProvider,
   OAuthProvider,
+  reauthenticateWithPopup,
   signInWithPopup,
 } from 'firebase/auth';
 
-import { getErrorCode } from '../../domain/account/requestError';
-import type { SocialMethod, SocialTokenProvider } from '../../ports/socialTokenProvider';
+import { getErrorCode, RequestError } from '../../domain/account/requestError';
+import type {
+  RevocationToken,
+  SocialMethod,
+  SocialTokenProvider,
+} from '../../ports/socialTokenProvider';
 import { throwRequestError } from './requestErrors';
 
 const CANCELLATION_CODES = [
@@ -28,17 +33,35 @@ function createAuthProvider(method: SocialMethod): GoogleAuthProvider | OAuthPro
   return apple;
 }
 
+function handlePopupError(error: unknown): null {
+  return CANCELLATION_CODES.includes(getErrorCode(error)) ? null : throwRequestError(error);
+}
+
+async function requestAppleAccessToken(): Promise<RevocationToken | null> {
+  const user = getAuth().currentUser;
+  if (!user) throw new RequestError('session-expired');
+  const result = await reauthenticateWithPopup(
+    user,
+    createAuthProvider('apple'),
+    browserPopupRedirectResolver,
+  ).catch(handlePopupError);
+  if (!result) return null;
+  const accessToken = OAuthProvider.credentialFromResult(result)?.accessToken;
+  if (!accessToken) throw new Error('Apple returned no accessToken');
+  return { type: 'accessToken', accessToken };
+}
+
 /** Browser only. The popup completes the sign-in, which the session observes through Auth. */
 export function createPopupProvider(method: SocialMethod): SocialTokenProvider {
   return {
     method,
     async requestToken() {
-      try {
-        await signInWithPopup(getAuth(), createAuthProvider(method), browserPopupRedirectResolver);
-      } catch (error) {
-        if (!CANCELLATION_CODES.includes(getErrorCode(error))) throwRequestError(error);
-      }
+      const provider = createAuthProvider(method);
+      await signInWithPopup(getAuth(), provider, browserPopupRedirectResolver).catch(
+        handlePopupError,
+      );
       return null;
     },
+    requestRevocationToken: method === 'apple' ? requestAppleAccessToken : undefined,
   };
 }

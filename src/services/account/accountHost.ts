@@ -19,6 +19,8 @@ export interface OpenAccount {
   backend: Backend;
   services: AccountServices;
   unsubscribe?: Unsubscribe;
+  /** Set by a deletion attempt on this device. */
+  hasAppleRevocationFailed?: boolean;
 }
 
 /** Holds at most one open account. The caller serialises `open`, `updateUser` and `close`. */

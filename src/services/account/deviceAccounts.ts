@@ -55,6 +55,8 @@ export function createDeviceAccounts({
       await getStorage(userId).destroy();
       accountScopes.delete(userId);
       await wipeRecordings(userId);
+      // A quarantined session can hold the user's name and email address.
+      await storage.createScope(`damaged/${SESSION_KEY}`).destroy();
       await deletionMarkers.remove(userId);
     },
   };

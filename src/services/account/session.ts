@@ -6,7 +6,9 @@ import type { Service } from '../service';
 import type { ReadonlyStore } from '../store';
 
 /** Why a session ended, unless the user simply signed out. */
-export type SessionEnd = { reason: 'expired'; email: string | null } | { reason: 'deleted' };
+export type SessionEnd =
+  | { reason: 'expired'; email: string | null }
+  | { reason: 'deleted'; hasAppleRevocationFailed?: boolean };
 
 export type SessionState =
   | { status: 'signedOut'; end: SessionEnd | null }
@@ -23,6 +25,9 @@ export interface SessionService extends Service {
   updateDisplayName(displayName: string): Promise<void>;
   /** Keeps the account's data on the device, unsent edits included. */
   signOut(): Promise<void>;
-  /** Deletes the account on the server, then wipes its data from the device. */
+  /**
+   * Deletes the account on the server, then wipes its data from the device. An account that uses
+   * Apple is first prompted to revoke its token; cancelling that prompt deletes nothing.
+   */
   deleteAccount(): Promise<void>;
 }

@@ -6,6 +6,7 @@ import { createSerialQueue } from '../serialQueue';
 import type { DocumentStorage } from '../storage/documentStorage';
 import { type AccountHostDependencies, createAccountHost, type OpenAccount } from './accountHost';
 import { createDeviceAccounts } from './deviceAccounts';
+import { revokeAppleAccess } from './revokeAppleAccess';
 import type { SessionEnd, SessionService } from './session';
 
 /** Opens the last signed-in account from local storage. `start` has Auth confirm it afterwards. */
@@ -51,6 +52,10 @@ export async function openSessionService(
     }
   }
 
+  function endDeletedSession({ user, hasAppleRevocationFailed }: OpenAccount): Promise<void> {
+    return endSession(user.id, { reason: 'deleted', hasAppleRevocationFailed });
+  }
+
   async function reconcileWithAuth(authUser: User | null): Promise<void> {
     const user = host.getAccount()?.user;
     if (user?.id === authUser?.id) return;
@@ -72,7 +77,11 @@ export async function openSessionService(
     if (pendingSignInCount > 0 && !host.getAccount()) return;
     runInBackground(
       'follow the sign-in state',
-      enqueue(() => reconcileWithAuth(auth.getCurrentUser())),
+      enqueue(async () => {
+        await reconcileWithAuth(auth.getCurrentUser());
+        // Not earlier: with a damaged session key, only Auth knows that an account is signed in.
+        await resumeInterruptedWipes();
+      }),
     );
   }
 
@@ -95,7 +104,7 @@ export async function openSessionService(
 
   async function applyRecord(account: OpenAccount, record: AccountRecord): Promise<void> {
     const { user, backend } = account;
-    if (record.status === 'deleted') return endSession(user.id, { reason: 'deleted' });
+    if (record.status === 'deleted') return endDeletedSession(account);
     if (record.status === 'missing') {
       return runInBackground('create the profile', backend.account.createProfile(user.displayName));
     }
@@ -105,11 +114,14 @@ export async function openSessionService(
 
   async function deleteAccount(): Promise<void> {
     const account = requireAccount();
+    const revocation = await revokeAppleAccess(dependencies);
+    if (revocation === 'cancelled' || host.getAccount() !== account) return;
+    account.hasAppleRevocationFailed = revocation === 'failed';
     pendingDeletionCount += 1;
     try {
       await deviceAccounts.markForDeletion(account.user.id);
       await account.backend.account.requestDeletion();
-      await enqueueFor(account, () => endSession(account.user.id, { reason: 'deleted' }));
+      await enqueueFor(account, () => endDeletedSession(account));
     } finally {
       pendingDeletionCount -= 1;
     }
@@ -146,7 +158,6 @@ export async function openSessionService(
     start() {
       unsubscribeFromAuth = auth.subscribe(handleAuthChange);
       host.start();
-      runInBackground('wipe deleted accounts', enqueue(resumeInterruptedWipes));
     },
     async dispose() {
       unsubscribeFromAuth?.();

@@ -25,6 +25,9 @@ jest.mock('expo-apple-authentication', () => ({
   ...jest.requireActual('expo-apple-authentication'),
   signInAsync: jest.fn(),
 }));
+jest.mock('expo-constants', () => ({
+  expoConfig: { ios: { bundleIdentifier: 'com.example.app' } },
+}));
 jest.mock('expo-crypto', () => {
   const crypto = jest.requireActual('node:crypto');
   return {
@@ -84,12 +87,16 @@ describe('Google', () => {
 });
 
 describe('Apple', () => {
-  const { requestToken } = createAppleTokenProvider();
+  const { requestToken, requestRevocationToken } = createAppleTokenProvider();
 
   beforeEach(() => {
     jest
       .mocked(signInAsync)
-      .mockResolvedValue({ identityToken: 'token', fullName: { givenName: 'Avery' } } as never);
+      .mockResolvedValue({
+        identityToken: 'token',
+        authorizationCode: 'code',
+        fullName: { givenName: 'Avery' },
+      } as never);
   });
 
   test('returns the identity token and the given name', async () => {
@@ -104,6 +111,20 @@ describe('Apple', () => {
     const token = await requestToken();
     const nonce = createHash('sha256').update(String(token?.rawNonce)).digest('hex');
     expect(signInAsync).toHaveBeenCalledWith(expect.objectContaining({ nonce }));
+  });
+
+  test("returns the authorization code and the app's bundle id for a revocation", async () => {
+    expect(await requestRevocationToken()).toMatchObject({
+      type: 'authorizationCode',
+      code: 'code',
+      bundleId: 'com.example.app',
+      identity: { idToken: 'token' },
+    });
+  });
+
+  test('returns no revocation token when the user cancels', async () => {
+    jest.mocked(signInAsync).mockRejectedValueOnce({ code: 'ERR_REQUEST_CANCELED' });
+    expect(await requestRevocationToken()).toBeNull();
   });
 
   test('uses a new nonce for each request', async () => {

@@ -63,6 +63,23 @@ describe('fault 14: account deletion', () => {
     expect(device.getPendingEditCount()).toBe(2);
   });
 
+  test('a failed attempt does not turn a damaged session key into a wipe', async () => {
+    const device = await createDeviceWithData();
+    await device.setOnline(false);
+    await expect(device.session.deleteAccount()).rejects.toThrow();
+    device.keyValueStorage.items.set('hushwren/session', '{');
+    await device.restart();
+    expect(device.getPendingEditCount()).toBe(2);
+  });
+
+  test('wipes the quarantined copy of a damaged session key', async () => {
+    const device = await createDeviceWithData();
+    device.keyValueStorage.items.set('hushwren/session', '{"data":{"email":"mom@example.com"');
+    await device.restart();
+    await device.session.deleteAccount();
+    expect(device.listStoredKeys('session')).toEqual([]);
+  });
+
   test('finishes on the next launch when the response was lost', async () => {
     const device = await createDeviceWithData();
     await device.setOnline(false);
