@@ -17,9 +17,10 @@ export interface PageRequest {
 export interface ChangeObserver {
   /**
    * Called for each server-confirmed snapshot with the changes not delivered before, oldest first.
-   * Once `isPageFull`, later changes need a new subscription.
+   * Once `isPageFull`, later changes need a new subscription. `lastCursor` is the position of the
+   * last new document, which `changes` omits if only a later release can read it.
    */
-  onChanges: (changes: readonly EventChange[], isPageFull: boolean) => void;
+  onChanges: (changes: readonly EventChange[], isPageFull: boolean, lastCursor?: Cursor) => void;
   /** The connection was lost. The subscription resumes by itself. */
   onInterrupted: () => void;
   /** The subscription delivers nothing after an error. */

@@ -1,7 +1,7 @@
 import { careEventSchema } from '../../src/domain/events/eventSchema';
 import { decideEdit } from '../../src/domain/server/editDecision';
 import { RefusalError } from '../../src/domain/server/refusal';
-import type { EventChange } from '../../src/domain/sync/checkpoint';
+import { type EventChange, getChangeCursor } from '../../src/domain/sync/checkpoint';
 import type { Clock } from '../../src/ports/clock';
 import type { ChangeObserver, Edit, EventServer, PageRequest } from '../../src/ports/eventServer';
 import { createFakeDatabase } from '../sync/support/fakeDatabase';
@@ -87,7 +87,8 @@ export function createFakeEventServer(clock: Clock, options: FakeServerOptions =
           const changes = page.filter((change) => !delivered.has(change));
           changes.forEach((change) => delivered.add(change));
           session.readCount += changes.length;
-          observer.onChanges(changes, page.length >= Math.min(request.limit, maxPageSize));
+          const isPageFull = page.length >= Math.min(request.limit, maxPageSize);
+          observer.onChanges(changes, isPageFull, changes.map(getChangeCursor).at(-1));
         },
       });
       const stopCommits = database.subscribe(stream.refresh);

@@ -6,16 +6,17 @@ import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/fi
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 
 import { EMULATOR_PORTS, LOOPBACK_HOST, PROJECT_ID } from '../../dev/emulators';
-import { seedAccount, seedBaby } from '../../dev/seed/seedFamily';
+import { seedAccount, seedBaby, seedEvents } from '../../dev/seed/seedFamily';
 import { createTestLogin } from '../../dev/seed/testLogins';
+import { createClock } from '../../src/adapters/device/clock';
 import { createEventServer } from '../../src/adapters/firebase/eventServer';
+import { HISTORY_START } from '../../src/domain/sync/checkpoint';
 import { DAY_MS } from '../../src/domain/time/units';
 import type { EventLog } from '../../src/services/sync/eventLog';
 import { openEventLog } from '../../src/services/sync/openEventLog';
 import { createEmitter, createFakeLifecycle, createTestStorage } from '../support/fakeDevice';
 import { type ContractAccount, describeServerContract, waitUntil } from './serverContract';
 import { buildMemo, NOW } from './support/testDevice';
-import { createClock } from '../../src/adapters/device/clock';
 
 async function createAccount() {
   const login = createTestLogin(randomUUID(), 'Sam');
@@ -88,5 +89,37 @@ describe('event logs on Firestore', () => {
     const events = await first.fetchAllEvents();
     expect(events).toHaveLength(40);
     expect(await second.fetchAllEvents()).toEqual(events);
+  });
+
+  describe('events of a type that a later release added', () => {
+    let babyId: string;
+    let log: EventLog;
+
+    beforeEach(async () => {
+      const family = await createFamily();
+      babyId = family.babyId;
+      log = await openLog(family.owner, babyId);
+      jest.spyOn(console, 'warn').mockImplementation();
+    });
+    afterEach(() => jest.restoreAllMocks());
+
+    function storeEvents(count: number, fields: object) {
+      const event = { ...buildMemo('Readable'), createdBy: 'author', ...fields };
+      return seedEvents(babyId, new Array(count).fill(event));
+    }
+
+    test('do not keep the log from confirming that it is up to date', async () => {
+      log.start();
+      await waitUntil(() => log.status.getState().connection === 'online');
+      await storeEvents(1, { type: 'temperature' });
+      expect(await log.confirmUpToDate()).toBe(true);
+    });
+
+    test('do not hide older history when they fill a page', async () => {
+      await storeEvents(1, { startAt: NOW - DAY_MS });
+      await storeEvents(2, { type: 'temperature' });
+      const request = { babyId, after: HISTORY_START, minStartAt: 0, limit: 2 };
+      expect(await accounts[0].events.fetchHistory(request)).toMatchObject([{ type: 'memo' }]);
+    });
   });
 });

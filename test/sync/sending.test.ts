@@ -236,6 +236,28 @@ describe('a wrong clock', () => {
     await mom.reconnect();
     expect(mom.listNotes()).toEqual(['Later']);
   });
+
+  test('after a fast clock is set right, its edit wins against an earlier one', async () => {
+    mom.settings.clockSkewMs = DAY_MS;
+    await mom.save('a', buildMemo('Original'));
+    mom.settings.clockSkewMs = 0;
+    mom.setLink('down');
+    await family.clock.advance(MINUTE_MS);
+    await dad.save('a', buildMemo('Earlier'));
+    await family.clock.advance(MINUTE_MS);
+    await mom.save('a', buildMemo('Later'));
+    await mom.reconnect();
+    expect(dad.listNotes()).toEqual(['Later']);
+  });
+});
+
+describe('undoing a deletion that has synced', () => {
+  test('restores the record for the family, with its original author', async () => {
+    await mom.save('a', buildMemo('Restored'));
+    await dad.delete('a');
+    await dad.save('a', buildMemo('Restored'));
+    expect(mom.log.findEvent('a')).toMatchObject({ note: 'Restored', createdBy: 'mom' });
+  });
 });
 
 describe('accounts', () => {
@@ -263,6 +285,12 @@ describe('accounts', () => {
     mom.settings.userId = 'mom';
     await mom.restart();
     expect(dad.log.findEvent('a')).toMatchObject({ note: 'Private', createdBy: 'mom' });
+  });
+
+  test('a save that sign-out overtakes rejects instead of appearing to succeed', async () => {
+    const save = mom.log.saveEvent('a', buildMemo('Late'));
+    mom.log.dispose();
+    await expect(save).rejects.toThrow('disposed');
   });
 
   test('a disposed log writes nothing when its last write is acknowledged', async () => {

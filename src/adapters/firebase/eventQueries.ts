@@ -4,6 +4,7 @@ import {
   limit,
   onSnapshot,
   orderBy,
+  query as extendQuery,
   type Query,
   type QueryConstraint,
   type QueryDocumentSnapshot,
@@ -54,7 +55,7 @@ function listConfirmedDocuments({ docs }: QuerySnapshot): QueryDocumentSnapshot[
   return docs.filter(({ metadata }) => !metadata.hasPendingWrites);
 }
 
-export function toChanges(documents: readonly QueryDocumentSnapshot[]): EventChange[] {
+function toChanges(documents: readonly QueryDocumentSnapshot[]): EventChange[] {
   return documents.flatMap((document) => {
     const event = fromEventDocument(document.data());
     if (event) return [{ event, syncedAt: getSyncedAt(document) }];
@@ -72,8 +73,17 @@ export async function fetchDocuments(query: Query): Promise<QueryDocumentSnapsho
   return fetchDocuments(query);
 }
 
+/** Reads past pages that hold only unreadable documents, so an empty result is the end of the list. */
+export async function fetchReadableChanges(query: Query): Promise<EventChange[]> {
+  const documents = await fetchDocuments(query);
+  const changes = toChanges(documents);
+  const last = documents.at(-1);
+  if (changes.length > 0 || !last) return changes;
+  return fetchReadableChanges(extendQuery(query, startAfter(last)));
+}
+
 export async function fetchEvents(query: Query): Promise<CareEvent[]> {
-  return toChanges(await fetchDocuments(query)).map(({ event }) => event);
+  return (await fetchReadableChanges(query)).map(({ event }) => event);
 }
 
 export function watchPage(query: Query, pageSize: number, observer: ChangeObserver): Unsubscribe {
@@ -86,7 +96,9 @@ export function watchPage(query: Query, pageSize: number, observer: ChangeObserv
       (document) => deliveredOpIds.get(document.id) !== document.get('opId'),
     );
     changed.forEach((document) => deliveredOpIds.set(document.id, document.get('opId')));
-    observer.onChanges(toChanges(changed), documents.length >= pageSize);
+    const last = changed.at(-1);
+    const lastCursor = last && { value: getSyncedAt(last), eventId: last.id };
+    observer.onChanges(toChanges(changed), documents.length >= pageSize, lastCursor);
   }
 
   return onSnapshot(query, { includeMetadataChanges: true }, handleSnapshot, observer.onError);

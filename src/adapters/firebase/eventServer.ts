@@ -32,9 +32,9 @@ import { callFunction } from './callFunction';
 import {
   fetchDocuments,
   fetchEvents,
+  fetchReadableChanges,
   getSyncedAt,
   selectPage,
-  toChanges,
   toTimestamp,
   watchPage,
 } from './eventQueries';
@@ -111,7 +111,7 @@ export function createEventServer(context: BackendContext): EventServer {
     async fetchChanges(request) {
       const bound = where('syncedAt', '<=', toTimestamp(request.maxSyncedAt));
       const page = queryEvents(request.babyId, bound, ...selectPage('syncedAt', 'asc', request));
-      return toChanges(await fetchDocuments(page));
+      return fetchReadableChanges(page);
     },
     async fetchDigest({ babyId, afterSyncedAt, maxSyncedAt }) {
       const changes = queryEvents(

@@ -1,4 +1,5 @@
 import { type Firestore, terminate } from 'firebase/firestore';
+import type { Functions } from 'firebase/functions';
 
 import type { Backend } from '../../ports/backend';
 import type { ServerPorts } from '../../ports/ports';
@@ -13,7 +14,7 @@ import { createReminderServer } from './reminderServer';
 export function createServerPorts(factory: FirebaseClientFactory): ServerPorts {
   // Auth must be initialised before the other clients, or their first requests carry no token.
   const getAuth = createLazyGetter(factory.createAuth);
-  const getFunctions = createLazyGetter(() => {
+  const getSharedFunctions = createLazyGetter(() => {
     getAuth();
     return factory.createFunctions();
   });
@@ -22,8 +23,18 @@ export function createServerPorts(factory: FirebaseClientFactory): ServerPorts {
     let firestore: Firestore | undefined;
     let isClosed = false;
 
-    function getFirestore(): Firestore {
+    // The clients send the token of whoever is signed in, who can be the next account.
+    function assertIsOpen(): void {
       if (isClosed) throw new Error(`The backend of user "${userId}" is closed`);
+    }
+
+    function getFunctions(): Functions {
+      assertIsOpen();
+      return getSharedFunctions();
+    }
+
+    function getFirestore(): Firestore {
+      assertIsOpen();
       getAuth();
       return (firestore ??= factory.createFirestore());
     }

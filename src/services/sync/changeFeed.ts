@@ -67,9 +67,9 @@ export function startChangeFeed(replica: Replica): Unsubscribe {
       stopListener = server.watchChanges(
         { babyId, after, limit: PAGE_SIZE },
         {
-          onChanges(changes, isPageFull) {
+          onChanges(changes, isPageFull, lastCursor) {
             if (!findValidCheckpoint()) return resolve();
-            activeTracker.receiveSnapshot(changes, isPageFull);
+            activeTracker.receiveSnapshot(changes, isPageFull, lastCursor);
             connection.reportConfirmed();
             if (isPageFull && activeTracker.getCursor() !== after) resolve();
           },

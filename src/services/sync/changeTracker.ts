@@ -11,6 +11,7 @@ import {
   OVERLAP_MICROSECONDS,
   OVERLAP_MS,
 } from '../../domain/sync/checkpoint';
+import type { ChangeObserver } from '../../ports/eventServer';
 import type { Unsubscribe } from '../../ports/subscription';
 import { runInBackground } from '../background';
 import type { Replica } from './replica';
@@ -29,7 +30,7 @@ const MAX_REREAD_COUNT = 10;
  */
 export interface ChangeTracker {
   getCursor(): Cursor;
-  receiveSnapshot(changes: readonly EventChange[], isPageFull: boolean): void;
+  receiveSnapshot: ChangeObserver['onChanges'];
   stop: Unsubscribe;
 }
 
@@ -97,8 +98,8 @@ export function createChangeTracker(replica: Replica, checkpoint: Checkpoint): C
 
   return {
     getCursor: () => cursor,
-    receiveSnapshot(changes, isPageFull) {
-      cursor = changes.map(getChangeCursor).reduce(getLaterCursor, cursor);
+    receiveSnapshot(changes, isPageFull, lastCursor) {
+      if (lastCursor) cursor = getLaterCursor(cursor, lastCursor);
       confirmedAt = clock.getTime();
       commitChanges(changes);
       if (isPageFull) return;

@@ -28,6 +28,7 @@ export function createEditSubmitter(
 ): EditSubmitter {
   // Not stored: it would be wrong, undetectably, once the user has corrected the clock.
   let clockOffsetMs = 0;
+  let offsetMeasuredAt = 0;
 
   return {
     async submitEdit(edit) {
@@ -35,7 +36,8 @@ export function createEditSubmitter(
       try {
         const result = await connection.watchRequest(server.applyEdit(edit));
         if (Math.abs(clock.getTime() - sentAt) <= MAX_ROUND_TRIP_MS) {
-          clockOffsetMs = result.serverTime - clock.getTime();
+          offsetMeasuredAt = clock.getTime();
+          clockOffsetMs = result.serverTime - offsetMeasuredAt;
         }
         if (result.outcome === 'gone' && edit.event.deleted) return null;
         if (result.event === null) return result.outcome;
@@ -47,6 +49,8 @@ export function createEditSubmitter(
       }
     },
     createStamp(previous) {
+      // The clock was set back, so the offset no longer describes it.
+      if (clock.getTime() < offsetMeasuredAt) clockOffsetMs = 0;
       const updatedAt = getNextUpdatedAt(Math.round(clock.getTime() + clockOffsetMs), previous);
       return clampValue(updatedAt, EVENT_LIMITS.minInstant + 1, EVENT_LIMITS.maxInstant);
     },
