@@ -59,7 +59,7 @@ export function PrivacyScreen(): ReactElement {
           icon={Eraser}
           tone="feed"
           title="Delete whenever you like"
-          text="A record you delete is erased for good after 30 days. The owner can delete a baby under “Baby profile”. “Delete my data” removes your account."
+          text="A record you delete is erased from the server after 30 days. The owner can delete a baby under “Baby profile”. “Delete my data” removes your account."
         />
       </RowGroup>
     </Screen>

@@ -132,7 +132,8 @@ test("the owner deletes one of two babies, and a member's device drops its copy"
   ]);
   await logDiaper(memberPage);
   await openSetting(ownerPage, 'Baby profile');
-  await createBaby([owner], 'Juno');
+  const juno = await createBaby([owner], 'Juno');
+  await expect.poll(() => listStoredKeys(ownerPage, juno.babyId)).not.toEqual([]);
 
   await expect(getButton(ownerPage, /^Export records first/)).toBeVisible();
   await getButton(ownerPage, 'Delete Mina').click();
