@@ -1,10 +1,10 @@
+import Wrench from 'lucide-react-native/icons/wrench';
 import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { COLORS, LAYOUT } from '../../src/constants/tokens';
 import { AppText } from '../../src/ui/AppText';
 import { Button } from '../../src/ui/Button';
-import { Icon } from '../../src/ui/Icon';
 import { Notice } from '../../src/ui/Notice';
 import type { DevAction } from './devActions';
 
@@ -95,7 +95,7 @@ export function DevPanel({
         style={styles.handle}
         onPress={() => setIsOpen(true)}
       >
-        <Icon name="construct-outline" size={12} tone="muted" />
+        <Wrench size={12} color={COLORS.muted} />
       </Pressable>
       {isOpen && <DevMenu actions={actions} onClose={() => setIsOpen(false)} />}
     </View>
