@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, useWindowDimensions } from 'react-native';
 import { tv } from 'tailwind-variants/lite';
 
 import { COLORS, type Tone } from '../constants/tokens';
@@ -7,8 +7,12 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
+/** On a shorter screen, a full-width gold fill is a large enough share of it to cause glare. */
+const MIN_HEIGHT_FOR_FILL = 750;
+
 const LABEL_TONES = {
   filled: 'night',
+  subdued: 'ink',
   tinted: 'accent',
   outlined: 'ink',
   danger: 'danger',
@@ -23,6 +27,7 @@ const getButtonClasses = tv({
   variants: {
     variant: {
       filled: 'border-gold bg-gold',
+      subdued: 'border-gold bg-gold/30',
       tinted: 'border-accent/40 bg-accent/10',
       outlined: 'border-outline',
       danger: 'border-danger/50',
@@ -50,14 +55,16 @@ interface ButtonProps extends BaseProps {
 
 export function Button({
   label,
-  variant = 'outlined',
+  variant: requestedVariant = 'outlined',
   icon,
-  isCompact = variant === 'link',
+  isCompact = requestedVariant === 'link',
   isBusy = false,
   className,
   onPress,
   ...touchableProps
 }: ButtonProps): ReactElement {
+  const isShortScreen = useWindowDimensions().height < MIN_HEIGHT_FOR_FILL;
+  const variant = requestedVariant === 'filled' && isShortScreen ? 'subdued' : requestedVariant;
   const tone = LABEL_TONES[variant];
   return (
     <Touchable
