@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -26,7 +26,7 @@ export function SignInScreen(): ReactElement {
   const end = sessionState.status === 'signedOut' ? sessionState.end : null;
   const action = useServerAction();
   const { control, handleSubmit, getValues, setFocus } = useForm({
-    resolver: zodResolver(signInFormSchema),
+    resolver: valibotResolver(signInFormSchema),
     defaultValues: { email: end?.reason === 'expired' ? (end.email ?? '') : '', password: '' },
   });
   const submitForm = handleSubmit((credentials) =>
@@ -37,7 +37,7 @@ export function SignInScreen(): ReactElement {
     <Screen>
       <View className="grow justify-center gap-3">
         <BrandHeader title={APP_NAME} subtitle="Shared baby care. Quieter nights." />
-        {end && <SessionEndNotice reason={end.reason} />}
+        {end && <SessionEndNotice end={end} />}
         <OfflineNotice purpose="sign in" />
         <Card padding="horizontal" className="pb-1 pt-4">
           <View className="gap-3">
