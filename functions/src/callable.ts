@@ -5,7 +5,7 @@ import {
   HttpsError,
   onCall,
 } from 'firebase-functions/v2/https';
-import type * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import {
   type CallableName,
@@ -29,7 +29,7 @@ const ERROR_CODES: Record<RefusalReason, FunctionsErrorCode> = {
   'last-owner': 'failed-precondition',
 };
 
-type RequestSchemas = { [Name in CallableName]: z.ZodMiniType<CallableRequests[Name]> };
+type RequestSchemas = { [Name in CallableName]: v.GenericSchema<unknown, CallableRequests[Name]> };
 
 export type Callable<Name extends CallableName> = CallableFunction<
   unknown,
@@ -41,9 +41,10 @@ function parseRequest<Name extends CallableName>(
   data: unknown,
 ): CallableRequests[Name] {
   const schemas: RequestSchemas = REQUEST_SCHEMAS;
-  const result = schemas[name].safeParse(data);
+  const schema: v.GenericSchema<unknown, CallableRequests[Name]> = schemas[name];
+  const result = v.safeParse(schema, data);
   if (!result.success) throw new RefusalError('invalid-request');
-  return result.data;
+  return result.output;
 }
 
 /** Wraps `handleRequest` with authentication, input validation and the wire form of refusals. */

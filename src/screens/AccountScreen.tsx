@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -20,7 +20,7 @@ export function AccountScreen(): ReactElement {
   const user = useUser();
   const action = useServerAction();
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(displayNameFormSchema),
+    resolver: valibotResolver(displayNameFormSchema),
     defaultValues: { displayName: user.displayName },
   });
   const closeScreen = useDiscardGuard(formState.isDirty);

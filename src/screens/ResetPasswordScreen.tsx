@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { type ReactElement, useState } from 'react';
@@ -25,7 +25,7 @@ export function ResetPasswordScreen({ route }: StaticScreenProps<{ email: string
   const action = useServerAction();
   const [recipient, setRecipient] = useState<string | null>(null);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(resetPasswordFormSchema),
+    resolver: valibotResolver(resetPasswordFormSchema),
     defaultValues: route.params,
   });
   const submitForm = handleSubmit(({ email }) =>

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -18,7 +18,7 @@ export function SignUpScreen(): ReactElement {
   const session = useSession();
   const action = useServerAction();
   const { control, handleSubmit, setFocus } = useForm({
-    resolver: zodResolver(signUpFormSchema),
+    resolver: valibotResolver(signUpFormSchema),
     defaultValues: { displayName: '', email: '', password: '' },
   });
   const submitForm = handleSubmit((details) => action.run(() => session.signUp(details)));

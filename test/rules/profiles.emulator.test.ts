@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { deleteField, doc, setDoc, updateDoc } from 'firebase/firestore';
+import * as v from 'valibot';
 
 import { BABY_SEXES, babyProfileSchema, MAX_NAME_LENGTH } from '../../src/domain/family/baby';
 import { toDayKey } from '../../src/domain/time/calendarDay';
@@ -46,7 +47,7 @@ describe.each<[string, unknown, boolean]>([
 ])('a name of %s', (_description, name, isValid) => {
   test('gets the same verdict from the rules and the shared schema', async () => {
     expect({
-      schema: babyProfileSchema.safeParse({ ...BABY_PROFILE, name }).success,
+      schema: v.is(babyProfileSchema, { ...BABY_PROFILE, name }),
       babyUpdate: await canOwnerUpdate('babies/baby', { name }),
       userUpdate: await canOwnerUpdate('users/owner', { displayName: name }),
       userCreate: await canCreateUser(randomUUID(), { displayName: name }),

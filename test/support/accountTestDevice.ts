@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import type { User } from '../../src/domain/account/user';
 import type { SocialTokenProvider } from '../../src/ports/socialTokenProvider';
@@ -22,7 +22,7 @@ async function openFakeBabyServices({
 }: BabyScope & { getBabyName: () => string }) {
   const status = await openPersistedStore(storage, {
     key: 'queue',
-    schema: z.any(),
+    schema: v.any(),
     defaultState: { pendingEditCount: 0, pendingImportCount: 0, refusedEdits: [] },
   });
   return { eventLog: { status }, getBabyName, start: jest.fn(), dispose: jest.fn() };

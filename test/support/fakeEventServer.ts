@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { careEventSchema } from '../../src/domain/events/eventSchema';
 import { decideEdit } from '../../src/domain/server/editDecision';
 import { RefusalError } from '../../src/domain/server/refusal';
@@ -63,7 +65,7 @@ export function createFakeEventServer(clock: Clock, options: FakeServerOptions =
       const { babyId, id } = edit.event;
       const serverTime = clock.getTime();
       if (!session.hasToken) throw new Error('unauthenticated');
-      if (!careEventSchema.safeParse(edit.event).success) throw new RefusalError('invalid-request');
+      if (!v.is(careEventSchema, edit.event)) throw new RefusalError('invalid-request');
       if (!isAllowed(babyId)) return { outcome: 'not-member', event: null, serverTime } as const;
       if (edit.operation === 'create' && edit.event.createdBy !== userId)
         throw new RefusalError('invalid-request');

@@ -2,32 +2,34 @@ import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import Papa from 'papaparse';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
+
+import { parseValue } from '../../src/domain/validation/parseValue';
 
 const TEST_SHARE = 0.14;
 const TUNING_SHARE = 0.16;
 
-const manifestRowSchema = z.object({
-  file: z.string(),
-  label: z.enum(['cry', 'other']),
-  category: z.string(),
-  source: z.string(),
-  source_id: z.string(),
-  licence: z.string(),
-  credit: z.string(),
+const manifestRowSchema = v.object({
+  file: v.string(),
+  label: v.picklist(['cry', 'other']),
+  category: v.string(),
+  source: v.string(),
+  source_id: v.string(),
+  licence: v.string(),
+  credit: v.string(),
 });
 
-export type ManifestRow = z.infer<typeof manifestRowSchema>;
+export type ManifestRow = v.InferOutput<typeof manifestRowSchema>;
 export type Split = 'train' | 'tuning' | 'test';
 
 /** Reads `manifest.csv` in `clipDirectory` and makes each row's `file` absolute. */
 export function readManifest(clipDirectory: string): ManifestRow[] {
   const text = readFileSync(join(clipDirectory, 'manifest.csv'), 'utf8');
   const { data } = Papa.parse(text, { header: true, skipEmptyLines: true });
-  return z
-    .array(manifestRowSchema)
-    .parse(data)
-    .map((row) => ({ ...row, file: resolve(clipDirectory, row.file) }));
+  return parseValue(v.array(manifestRowSchema), data).map((row) => ({
+    ...row,
+    file: resolve(clipDirectory, row.file),
+  }));
 }
 
 /** Splits by source. A source with any clip whose licence forbids training is only tested on. */

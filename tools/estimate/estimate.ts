@@ -1,26 +1,27 @@
 import { readFileSync } from 'node:fs';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { estimateNextFeed } from '../../src/domain/estimates/nextFeed';
 import { estimateNextSleep } from '../../src/domain/estimates/nextSleep';
 import { mergeIntervals } from '../../src/domain/time/interval';
+import { finiteNumberSchema } from '../../src/domain/validation/baseSchemas';
 import { reportCommandError } from '../runtime/commandError';
 
 const USAGE = 'Usage: npm run -s estimate -- FILE.jsonl';
 
-const questionSchema = z.object({
-  ask: z.enum(['feed', 'sleep']),
-  now: z.number(),
-  feeds: z.array(z.number()),
-  sleeps: z.array(z.tuple([z.number(), z.number()])),
+const questionSchema = v.object({
+  ask: v.picklist(['feed', 'sleep']),
+  now: finiteNumberSchema,
+  feeds: v.array(finiteNumberSchema),
+  sleeps: v.array(v.strictTuple([finiteNumberSchema, finiteNumberSchema])),
 });
 
-type Question = z.infer<typeof questionSchema>;
+type Question = v.InferOutput<typeof questionSchema>;
 
 function parseQuestion(line: string, lineNumber: number): Question {
   try {
-    return questionSchema.parse(JSON.parse(line));
+    return v.parse(questionSchema, JSON.parse(line));
   } catch (cause) {
-    const reason = cause instanceof z.core.$ZodError ? z.prettifyError(cause) : String(cause);
+    const reason = v.isValiError(cause) ? v.summarize(cause.issues) : String(cause);
     throw new Error(`Line ${lineNumber} is not a valid question: ${reason}`, { cause });
   }
 }

@@ -9,6 +9,7 @@ import type {
 } from '../../../src/domain/server/callables';
 import { decideEdit } from '../../../src/domain/server/editDecision';
 import { RefusalError } from '../../../src/domain/server/refusal';
+import { parseValue } from '../../../src/domain/validation/parseValue';
 import { readCallerMembership, runCallerTransaction } from '../authorization';
 import type { CallContext } from '../context';
 import { isPurgedReplay } from './purgeLog';
@@ -27,7 +28,7 @@ async function writeEdit(
   }
 
   const snapshot = await transaction.get(database.getEvents(event.babyId).doc(event.id));
-  const stored = snapshot.exists ? storedEventSchema.parse(snapshot.data()) : null;
+  const stored = snapshot.exists ? parseValue(storedEventSchema, snapshot.data()) : null;
   if (!stored && (await isPurgedReplay(context, transaction, event))) {
     return { outcome: 'gone', event: null };
   }

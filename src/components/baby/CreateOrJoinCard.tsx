@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { type ReactElement, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
@@ -32,7 +32,7 @@ export function CreateOrJoinCard({ babyForm, onAdded }: CreateOrJoinCardProps): 
   const [mode, setMode] = useState<'create' | 'join'>('create');
   const [newBabyId] = useState(usePorts().createId);
   const inviteForm = useForm({
-    resolver: zodResolver(inviteFormSchema),
+    resolver: valibotResolver(inviteFormSchema),
     defaultValues: { code: '' },
   });
   const createAction = useServerAction();

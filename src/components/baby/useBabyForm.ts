@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useMemo } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
@@ -14,6 +14,6 @@ export function useBabyForm({
   sex,
 }: BabyProfile = EMPTY_PROFILE): UseFormReturn<BabyProfile> {
   const today = useToday();
-  const resolver = useMemo(() => zodResolver(createBabyFormSchema(today)), [today]);
+  const resolver = useMemo(() => valibotResolver(createBabyFormSchema(today)), [today]);
   return useForm({ resolver, defaultValues: { name, birthDate, sex } });
 }

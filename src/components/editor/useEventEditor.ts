@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
@@ -46,7 +46,7 @@ export function useEventEditor(source: EditorSource, stopwatch: Stopwatch | null
     defaultValues,
     resolver: (values, formContext, options) => {
       const context = getContext();
-      const resolveValues = zodResolver(createEditorSchema(context));
+      const resolveValues = valibotResolver(createEditorSchema(context));
       return resolveValues(
         stopwatch ? fillFromStopwatch(values, context.base) : values,
         formContext,

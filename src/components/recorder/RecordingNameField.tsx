@@ -1,17 +1,17 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactElement } from 'react';
 import { type Control, useForm, type UseFormReturn } from 'react-hook-form';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { recordingNameSchema } from '../../domain/sounds/recordingRules';
 import { FormTextField } from '../common/FormTextField';
 
-const formSchema = z.object({ name: recordingNameSchema });
+const formSchema = v.object({ name: recordingNameSchema });
 
-type RecordingNameValues = z.infer<typeof formSchema>;
+type RecordingNameValues = v.InferOutput<typeof formSchema>;
 
 export function useRecordingNameForm(initialName: string): UseFormReturn<RecordingNameValues> {
-  return useForm({ resolver: zodResolver(formSchema), defaultValues: { name: initialName } });
+  return useForm({ resolver: valibotResolver(formSchema), defaultValues: { name: initialName } });
 }
 
 interface RecordingNameFieldProps {

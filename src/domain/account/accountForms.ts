@@ -1,39 +1,34 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { createNameField } from '../family/nameField';
 
 export const MIN_PASSWORD_LENGTH = 8;
 
-const emailField = z.pipe(
-  z
-    .string()
-    .check(
-      z.normalize('NFKC'),
-      z.trim(),
-      z.toLowerCase(),
-      z.minLength(1, 'Enter your email address.'),
-    ),
-  z.email({
-    pattern: /^[^\s@,]+@[^\s@,.]+(\.[^\s@,.]+)+$/,
-    error: 'Enter an address like name@example.com.',
-  }),
+const emailField = v.pipe(
+  v.string(),
+  v.normalize('NFKC'),
+  v.trim(),
+  v.toLowerCase(),
+  v.nonEmpty('Enter your email address.'),
+  v.regex(/^[^\s@,]+@[^\s@,.]+(\.[^\s@,.]+)+$/, 'Enter an address like name@example.com.'),
 );
 const displayNameField = createNameField('Enter your name or nickname.');
 
-export const signInFormSchema = z.object({
+export const signInFormSchema = v.object({
   email: emailField,
-  password: z.string().check(z.minLength(1, 'Enter your password.')),
+  password: v.pipe(v.string(), v.nonEmpty('Enter your password.')),
 });
-export type PasswordCredentials = z.infer<typeof signInFormSchema>;
+export type PasswordCredentials = v.InferOutput<typeof signInFormSchema>;
 
-export const signUpFormSchema = z.object({
+export const signUpFormSchema = v.object({
   displayName: displayNameField,
   email: emailField,
-  password: z
-    .string()
-    .check(z.minLength(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`)),
+  password: v.pipe(
+    v.string(),
+    v.minCodePoints(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`),
+  ),
 });
-export type SignUpDetails = z.infer<typeof signUpFormSchema>;
+export type SignUpDetails = v.InferOutput<typeof signUpFormSchema>;
 
-export const resetPasswordFormSchema = z.object({ email: emailField });
-export const displayNameFormSchema = z.object({ displayName: displayNameField });
+export const resetPasswordFormSchema = v.object({ email: emailField });
+export const displayNameFormSchema = v.object({ displayName: displayNameField });

@@ -1,17 +1,17 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { MAX_NAME_LENGTH } from '../family/baby';
 import { normalizeName } from '../family/nameField';
 
 const FALLBACK_DISPLAY_NAME = 'Caregiver';
 
-export const userSchema = z.object({
-  id: z.string(),
-  email: z.nullable(z.string()),
-  displayName: z.string(),
-  signInMethod: z.enum(['password', 'google', 'apple']),
+export const userSchema = v.object({
+  id: v.string(),
+  email: v.nullable(v.string()),
+  displayName: v.string(),
+  signInMethod: v.picklist(['password', 'google', 'apple']),
 });
-export type User = z.infer<typeof userSchema>;
+export type User = v.InferOutput<typeof userSchema>;
 export type SignInMethod = User['signInMethod'];
 
 export const SIGN_IN_METHOD_NAMES: Record<SignInMethod, string> = {

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import type { EventContent } from '../events/careEvent';
 import { EVENT_LIMITS } from '../events/eventLimits';
@@ -54,14 +54,20 @@ function listFieldErrors(values: EditorValues, context: EditorContext): FieldErr
 /** Validates the form's values and turns them into the content to save. */
 export function createEditorSchema(
   context: EditorContext,
-): z.ZodMiniType<EventContent, EditorValues> {
-  const fieldCheck = z.superRefine<EditorValues>((values, refinement) => {
-    for (const [field, message] of listFieldErrors(values, context)) {
-      if (message) refinement.addIssue({ code: 'custom', path: [field], message });
-    }
-  });
-  return z.pipe(
-    editorValuesSchema.check(fieldCheck),
-    z.transform((values: EditorValues) => toEditedContent(values, context)),
+): v.GenericSchema<EditorValues, EventContent> {
+  return v.pipe(
+    editorValuesSchema,
+    v.rawCheck(({ dataset, addIssue }) => {
+      if (!dataset.typed) return;
+      const input: Record<string, unknown> = dataset.value;
+      for (const [key, message] of listFieldErrors(dataset.value, context)) {
+        if (!message) continue;
+        addIssue({
+          message,
+          path: [{ type: 'object', origin: 'value', input, key, value: input[key] }],
+        });
+      }
+    }),
+    v.transform((values) => toEditedContent(values, context)),
   );
 }

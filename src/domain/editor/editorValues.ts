@@ -1,9 +1,10 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { BREAST_SIDES, DIAPER_KINDS, type EventContent } from '../events/careEvent';
 import type { EventKind } from '../events/eventKinds';
 import type { Preferences } from '../preferences/preferences';
 import type { GrowthField } from '../units/growth';
+import { finiteNumberSchema } from '../validation/baseSchemas';
 import {
   formatQuantity,
   getAmountQuantity,
@@ -15,21 +16,21 @@ import {
 } from './quantities';
 
 /** What the form holds. Numbers are text as typed, in the user's units. */
-export const editorValuesSchema = z.object({
-  startAt: z.number(),
-  endAt: z.nullable(z.number()),
-  amount: z.string(),
-  breastSide: z.nullable(z.enum(BREAST_SIDES)),
-  diaperKind: z.nullable(z.enum(DIAPER_KINDS)),
-  medicineName: z.string(),
-  dose: z.string(),
-  note: z.string(),
-  weightKg: z.string(),
-  weightOunces: z.string(),
-  lengthCm: z.string(),
-  headCm: z.string(),
+export const editorValuesSchema = v.object({
+  startAt: finiteNumberSchema,
+  endAt: v.nullable(finiteNumberSchema),
+  amount: v.string(),
+  breastSide: v.nullable(v.picklist(BREAST_SIDES)),
+  diaperKind: v.nullable(v.picklist(DIAPER_KINDS)),
+  medicineName: v.string(),
+  dose: v.string(),
+  note: v.string(),
+  weightKg: v.string(),
+  weightOunces: v.string(),
+  lengthCm: v.string(),
+  headCm: v.string(),
 });
-export type EditorValues = z.infer<typeof editorValuesSchema>;
+export type EditorValues = v.InferOutput<typeof editorValuesSchema>;
 
 export type QuantityField = 'amount' | 'weightOunces' | GrowthField;
 export type EditorTextField = QuantityField | 'medicineName' | 'dose' | 'note';

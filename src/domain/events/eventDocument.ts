@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { addSchemaVersion, type Versioned } from '../server/documents';
 import type { CareEvent } from './careEvent';
 import { storedEventSchema } from './eventSchema';
@@ -22,5 +24,6 @@ export function toEventDocument<ServerTimestamp>(
 
 /** Returns null when `data` is missing or is not an event that this version of the app can read. */
 export function fromEventDocument(data: unknown): CareEvent | null {
-  return storedEventSchema.safeParse(data).data ?? null;
+  const result = v.safeParse(storedEventSchema, data);
+  return result.success ? result.output : null;
 }

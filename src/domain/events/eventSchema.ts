@@ -1,9 +1,10 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { idSchema } from '../server/id';
 import { createTextSchema } from '../text/textLength';
 import { DAY_MS } from '../time/units';
 import { GROWTH_MEASURES } from '../units/growth';
+import { finiteNumberSchema, integerSchema } from '../validation/baseSchemas';
 import {
   BREAST_SIDES,
   type CareEvent,
@@ -19,8 +20,10 @@ const MAX_SPAN_MS = EVENT_LIMITS.maxSpanDays * DAY_MS;
 function createRangeSchema(range: {
   minimum: number;
   maximum: number;
-}): z.ZodMiniType<number | null> {
-  return z.nullable(z.number().check(z.gte(range.minimum), z.lte(range.maximum)));
+}): v.GenericSchema<unknown, number | null> {
+  return v.nullable(
+    v.pipe(finiteNumberSchema, v.minValue(range.minimum), v.maxValue(range.maximum)),
+  );
 }
 
 function hasValidEnd({ type, startAt, endAt }: EventContent): boolean {
@@ -28,45 +31,54 @@ function hasValidEnd({ type, startAt, endAt }: EventContent): boolean {
   return endAt > startAt && endAt - startAt <= MAX_SPAN_MS;
 }
 
-const instantSchema = z.int().check(z.gte(EVENT_LIMITS.minInstant), z.lte(EVENT_LIMITS.maxInstant));
-const sideDurationSchema = z.nullable(z.int().check(z.gte(0), z.lte(MAX_SPAN_MS)));
+const instantSchema = v.pipe(
+  integerSchema,
+  v.minValue(EVENT_LIMITS.minInstant),
+  v.maxValue(EVENT_LIMITS.maxInstant),
+);
+const sideDurationSchema = v.nullable(
+  v.pipe(integerSchema, v.minValue(0), v.maxValue(MAX_SPAN_MS)),
+);
 
 const contentShape = {
-  type: z.enum(EVENT_TYPES),
+  type: v.picklist(EVENT_TYPES),
   startAt: instantSchema,
-  endAt: z.nullable(instantSchema),
-  pauses: z
-    .array(z.strictObject({ startAt: instantSchema, endAt: instantSchema }))
-    .check(z.maxLength(EVENT_LIMITS.maxPauseCount)),
+  endAt: v.nullable(instantSchema),
+  pauses: v.pipe(
+    v.array(v.strictObject({ startAt: instantSchema, endAt: instantSchema })),
+    v.maxLength(EVENT_LIMITS.maxPauseCount),
+  ),
   amountMl: createRangeSchema({
     minimum: EVENT_LIMITS.minAmountMl,
     maximum: EVENT_LIMITS.maxAmountMl,
   }),
-  breastSide: z.nullable(z.enum(BREAST_SIDES)),
+  breastSide: v.nullable(v.picklist(BREAST_SIDES)),
   leftMs: sideDurationSchema,
   rightMs: sideDurationSchema,
-  lastSide: z.nullable(z.enum(NURSING_SIDES)),
-  diaperKind: z.nullable(z.enum(DIAPER_KINDS)),
-  medicineName: z.nullable(createTextSchema(EVENT_LIMITS.maxMedicineNameLength)),
-  dose: z.nullable(createTextSchema(EVENT_LIMITS.maxDoseLength)),
-  note: z.nullable(createTextSchema(EVENT_LIMITS.maxNoteLength)),
+  lastSide: v.nullable(v.picklist(NURSING_SIDES)),
+  diaperKind: v.nullable(v.picklist(DIAPER_KINDS)),
+  medicineName: v.nullable(createTextSchema(EVENT_LIMITS.maxMedicineNameLength)),
+  dose: v.nullable(createTextSchema(EVENT_LIMITS.maxDoseLength)),
+  note: v.nullable(createTextSchema(EVENT_LIMITS.maxNoteLength)),
   weightKg: createRangeSchema(GROWTH_MEASURES.weightKg),
   lengthCm: createRangeSchema(GROWTH_MEASURES.lengthCm),
   headCm: createRangeSchema(GROWTH_MEASURES.headCm),
 };
 
-const endCheck = z.refine<EventContent>(hasValidEnd, {
-  path: ['endAt'],
-  error: `endAt must be after startAt, within ${EVENT_LIMITS.maxSpanDays} days of it, and set for sleep`,
-});
+const END_ERROR = `endAt must be after startAt, within ${EVENT_LIMITS.maxSpanDays} days of it, and set for sleep`;
+
+function createEndCheck<Content extends EventContent>(): v.CheckAction<Content, string> {
+  return v.check<Content, string>(hasValidEnd, END_ERROR);
+}
 
 /**
  * What may be stored. Nothing here depends on the current time, so a record made on a device
  * with a wrong clock still syncs; the editor rejects future times.
  */
-export const eventContentSchema: z.ZodMiniType<EventContent> = z
-  .strictObject(contentShape)
-  .check(endCheck);
+export const eventContentSchema: v.GenericSchema<unknown, EventContent> = v.pipe(
+  v.strictObject(contentShape),
+  createEndCheck(),
+);
 
 const eventShape = {
   ...contentShape,
@@ -75,10 +87,16 @@ const eventShape = {
   createdBy: idSchema,
   updatedAt: instantSchema,
   opId: idSchema,
-  deleted: z.boolean(),
+  deleted: v.boolean(),
 };
 
-export const careEventSchema: z.ZodMiniType<CareEvent> = z.strictObject(eventShape).check(endCheck);
+export const careEventSchema: v.GenericSchema<unknown, CareEvent> = v.pipe(
+  v.strictObject(eventShape),
+  createEndCheck(),
+);
 
 /** Extracts the event from a stored document, dropping server fields and those of later versions. */
-export const storedEventSchema: z.ZodMiniType<CareEvent> = z.object(eventShape).check(endCheck);
+export const storedEventSchema: v.GenericSchema<unknown, CareEvent> = v.pipe(
+  v.object(eventShape),
+  createEndCheck(),
+);

@@ -1,17 +1,23 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { createTextSchema } from '../text/textLength';
+import { getDayStart } from '../time/calendarDay';
 
 export const MAX_NAME_LENGTH = 30;
 export const BABY_SEXES = ['female', 'male', 'unspecified'] as const;
 
 /** The fields of a baby that its owner may edit. */
-export const babyProfileSchema = z.object({
+export const babyProfileSchema = v.object({
   name: createTextSchema(MAX_NAME_LENGTH),
-  birthDate: z.iso.date(),
-  sex: z.nullable(z.enum(BABY_SEXES)),
+  // `isoDate` checks only the format, so it accepts 31 February.
+  birthDate: v.pipe(
+    v.string(),
+    v.isoDate(),
+    v.check((day) => !Number.isNaN(getDayStart(day))),
+  ),
+  sex: v.nullable(v.picklist(BABY_SEXES)),
 });
-export type BabyProfile = z.infer<typeof babyProfileSchema>;
+export type BabyProfile = v.InferOutput<typeof babyProfileSchema>;
 
 export interface Baby extends BabyProfile {
   id: string;

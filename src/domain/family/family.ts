@@ -1,5 +1,6 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
+import { finiteNumberSchema } from '../validation/baseSchemas';
 import { type Baby, babyProfileSchema } from './baby';
 import { type Membership, ROLES } from './membership';
 
@@ -9,21 +10,27 @@ export interface Family {
   members: readonly Membership[];
 }
 
-export const familySchema = z.object({
-  baby: z.extend(babyProfileSchema, { id: z.string(), ownerId: z.string(), createdAt: z.number() }),
-  members: z.readonly(
-    z.array(
-      z.object({
-        id: z.string(),
-        babyId: z.string(),
-        userId: z.string(),
-        role: z.enum(ROLES),
-        displayName: z.string(),
-        joinedAt: z.number(),
+export const familySchema = v.object({
+  baby: v.object({
+    ...babyProfileSchema.entries,
+    id: v.string(),
+    ownerId: v.string(),
+    createdAt: finiteNumberSchema,
+  }),
+  members: v.pipe(
+    v.array(
+      v.object({
+        id: v.string(),
+        babyId: v.string(),
+        userId: v.string(),
+        role: v.picklist(ROLES),
+        displayName: v.string(),
+        joinedAt: finiteNumberSchema,
       }),
     ),
+    v.readonly(),
   ),
-}) satisfies z.ZodMiniType<Family>;
+}) satisfies v.GenericSchema<unknown, Family>;
 
-export const issuedInviteSchema = z.object({ code: z.string(), expiresAt: z.number() });
-export type IssuedInvite = z.infer<typeof issuedInviteSchema>;
+export const issuedInviteSchema = v.object({ code: v.string(), expiresAt: finiteNumberSchema });
+export type IssuedInvite = v.InferOutput<typeof issuedInviteSchema>;

@@ -1,6 +1,5 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
-import { countCharacters } from '../text/textLength';
 import { MAX_NAME_LENGTH } from './baby';
 
 /** Composes accents and Hangul, so that each counts once, and collapses whitespace. */
@@ -9,13 +8,11 @@ export function normalizeName(text: string): string {
 }
 
 /** The form field for the name of a person or a baby. */
-export function createNameField(emptyMessage: string): z.ZodMiniString<string> {
-  return z.string().check(
-    z.overwrite(normalizeName),
-    z.minLength(1, emptyMessage),
-    z.refine(
-      (name) => countCharacters(name) <= MAX_NAME_LENGTH,
-      `Use ${MAX_NAME_LENGTH} characters or fewer.`,
-    ),
+export function createNameField(emptyMessage: string): v.GenericSchema<string> {
+  return v.pipe(
+    v.string(),
+    v.transform(normalizeName),
+    v.nonEmpty(emptyMessage),
+    v.maxCodePoints(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer.`),
   );
 }

@@ -1,46 +1,48 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
+import { finiteNumberSchema, integerSchema } from '../validation/baseSchemas';
 import { monitorSettingsSchema } from './monitorSettings';
 
-const cryEventSchema = z.object({
-  detectedAt: z.number(),
+const cryEventSchema = v.object({
+  detectedAt: finiteNumberSchema,
   /** Null until the lullaby has ended; 0 when it never started. */
-  playedMs: z.nullable(z.number()),
-  hasPlaybackFailed: z.boolean(),
+  playedMs: v.nullable(finiteNumberSchema),
+  hasPlaybackFailed: v.boolean(),
   /** What the monitor heard once it listened again. */
-  outcome: z.enum(['unknown', 'quiet', 'criedAgain']),
+  outcome: v.picklist(['unknown', 'quiet', 'criedAgain']),
 });
 
 /** A period without listening, other than a lullaby and its cooldown. */
-const gapSchema = z.object({
-  reason: z.enum(['background', 'permission', 'recorder', 'interruption', 'noInput', 'sound']),
-  startedAt: z.number(),
-  endedAt: z.nullable(z.number()),
+const gapSchema = v.object({
+  reason: v.picklist(['background', 'permission', 'recorder', 'interruption', 'noInput', 'sound']),
+  startedAt: finiteNumberSchema,
+  endedAt: v.nullable(finiteNumberSchema),
 });
 
-export const monitorSessionSchema = z.extend(monitorSettingsSchema, {
-  id: z.string(),
-  startedAt: z.number(),
+export const monitorSessionSchema = v.object({
+  ...monitorSettingsSchema.entries,
+  id: v.string(),
+  startedAt: finiteNumberSchema,
   /** The last instant at which the session is known to have run. */
-  updatedAt: z.number(),
-  endedAt: z.nullable(z.number()),
+  updatedAt: finiteNumberSchema,
+  endedAt: v.nullable(finiteNumberSchema),
   /** True when the app's process ended while the session ran. */
-  wasKilled: z.boolean(),
-  state: z.enum(['listening', 'detected', 'playing', 'cooldown', 'stopped']),
-  triggers: z.int(),
+  wasKilled: v.boolean(),
+  state: v.picklist(['listening', 'detected', 'playing', 'cooldown', 'stopped']),
+  triggers: integerSchema,
   /** Oldest first. */
-  cries: z.array(cryEventSchema),
+  cries: v.array(cryEventSchema),
   /** The most recent gaps, oldest first. Only the last one can be open. */
-  gaps: z.array(gapSchema),
+  gaps: v.array(gapSchema),
   /** The total length of all closed gaps, except those in which a sleep sound played. */
-  pausedMs: z.number(),
+  pausedMs: finiteNumberSchema,
 });
 
-export type CryEvent = z.infer<typeof cryEventSchema>;
-export type Gap = z.infer<typeof gapSchema>;
+export type CryEvent = v.InferOutput<typeof cryEventSchema>;
+export type Gap = v.InferOutput<typeof gapSchema>;
 export type GapReason = Gap['reason'];
 export type PauseReason = Exclude<GapReason, 'sound'>;
-export type MonitorSession = z.infer<typeof monitorSessionSchema>;
+export type MonitorSession = v.InferOutput<typeof monitorSessionSchema>;
 
 export function updateLastCry(session: MonitorSession, changes: Partial<CryEvent>): MonitorSession {
   const lastIndex = session.cries.length - 1;

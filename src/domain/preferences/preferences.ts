@@ -1,14 +1,14 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { GROWTH_SYSTEMS } from '../units/growth';
 import { VOLUME_UNITS } from '../units/volume';
 
-export const preferencesSchema = z.object({
-  volumeUnit: z.enum(VOLUME_UNITS),
-  growthSystem: z.enum(GROWTH_SYSTEMS),
-  hasUsedLongPress: z.boolean(),
+export const preferencesSchema = v.object({
+  volumeUnit: v.picklist(VOLUME_UNITS),
+  growthSystem: v.picklist(GROWTH_SYSTEMS),
+  hasUsedLongPress: v.boolean(),
 });
-export type Preferences = z.infer<typeof preferencesSchema>;
+export type Preferences = v.InferOutput<typeof preferencesSchema>;
 
 export const DEFAULT_PREFERENCES: Preferences = {
   volumeUnit: 'ml',

@@ -1,6 +1,7 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { DAY_MS, SECOND_MS } from '../time/units';
+import { finiteNumberSchema } from '../validation/baseSchemas';
 import type { Reminder } from './reminderPlan';
 
 /** For each baby. iOS keeps 64 scheduled notifications for the whole app. */
@@ -10,16 +11,16 @@ const SYSTEM_TIMEOUT_MS = 30 * SECOND_MS;
 /** Longer than any reminder stays in the plan. */
 const RETENTION_MS = 4 * DAY_MS;
 
-const deliverySchema = z.object({
-  id: z.string(),
-  fireAt: z.number(),
+const deliverySchema = v.object({
+  id: v.string(),
+  fireAt: finiteNumberSchema,
   /** A `withdrawn` reminder was delivered and has since left the plan. */
-  state: z.enum(['scheduled', 'delivered', 'withdrawn', 'dismissed']),
+  state: v.picklist(['scheduled', 'delivered', 'withdrawn', 'dismissed']),
 });
-export const deliveriesSchema = z.array(deliverySchema);
+export const deliveriesSchema = v.array(deliverySchema);
 
 /** What this device has done with one reminder. */
-export type Delivery = z.infer<typeof deliverySchema>;
+export type Delivery = v.InferOutput<typeof deliverySchema>;
 
 interface DeliveryInput {
   plan: readonly Reminder[];

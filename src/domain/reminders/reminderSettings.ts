@@ -1,22 +1,23 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { FEED_METHODS } from '../estimates/nextFeed';
 import { normalizeMedicineName } from '../medication/medicineName';
+import { integerSchema } from '../validation/baseSchemas';
 
 /** `firestore.rules` states the same two limits. */
 export const MAX_FEED_LEAD_MIN = 30;
 const MAX_MUTED_COUNT = 50;
 
-export const reminderSettingsSchema = z.object({
-  feedOn: z.boolean(),
-  feedLeadMin: z.int().check(z.minimum(0), z.maximum(MAX_FEED_LEAD_MIN)),
-  feedMethod: z.enum(FEED_METHODS),
-  medOn: z.boolean(),
-  mutedMedicines: z.array(z.string()),
+export const reminderSettingsSchema = v.object({
+  feedOn: v.boolean(),
+  feedLeadMin: v.pipe(integerSchema, v.minValue(0), v.maxValue(MAX_FEED_LEAD_MIN)),
+  feedMethod: v.picklist(FEED_METHODS),
+  medOn: v.boolean(),
+  mutedMedicines: v.array(v.string()),
 });
 
 /** One user's choices for one baby. */
-export type ReminderSettings = z.infer<typeof reminderSettingsSchema>;
+export type ReminderSettings = v.InferOutput<typeof reminderSettingsSchema>;
 
 export const DEFAULT_REMINDER_SETTINGS: ReminderSettings = {
   feedOn: false,

@@ -1,5 +1,7 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
+import { integerSchema } from '../validation/baseSchemas';
+import { parseValue } from '../validation/parseValue';
 import {
   DEFAULT_REMINDER_SETTINGS,
   type ReminderSettings,
@@ -11,14 +13,14 @@ export interface SettingsVersion {
   updatedAt: number;
 }
 
-export const localSettingsSchema = z.object({
+export const localSettingsSchema = v.object({
   settings: reminderSettingsSchema,
-  updatedAt: z.int(),
-  unsentChanges: z.nullable(z.partial(reminderSettingsSchema)),
+  updatedAt: integerSchema,
+  unsentChanges: v.nullable(v.partial(reminderSettingsSchema)),
 });
 
 /** A device's copy. `settings` already includes `unsentChanges`. */
-export type LocalSettings = z.infer<typeof localSettingsSchema>;
+export type LocalSettings = v.InferOutput<typeof localSettingsSchema>;
 
 export const INITIAL_LOCAL_SETTINGS: LocalSettings = {
   settings: DEFAULT_REMINDER_SETTINGS,
@@ -33,7 +35,7 @@ export function applyLocalChanges(
   now: number,
 ): LocalSettings {
   return {
-    settings: reminderSettingsSchema.parse({ ...local.settings, ...changes }),
+    settings: parseValue(reminderSettingsSchema, { ...local.settings, ...changes }),
     updatedAt: Math.max(now, local.updatedAt + 1),
     unsentChanges: { ...local.unsentChanges, ...changes },
   };

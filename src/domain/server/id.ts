@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 /** An identifier that is safe as a Firestore path segment and as half of a `{babyId}_{userId}` key. */
-export const idSchema = z.string().check(z.regex(/^[A-Za-z0-9-]{1,128}$/));
+export const idSchema = v.pipe(v.string(), v.regex(/^[A-Za-z0-9-]{1,128}$/));

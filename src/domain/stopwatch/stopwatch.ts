@@ -1,30 +1,31 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { NURSING_SIDES, type NursingSide } from '../events/careEvent';
 import { TIMED_KINDS } from '../events/eventKinds';
 import { sumDurations, type TimeInterval } from '../time/interval';
+import { integerSchema } from '../validation/baseSchemas';
 
-const segmentSchema = z.object({
-  startAt: z.int(),
-  endAt: z.int(),
-  side: z.nullable(z.enum(NURSING_SIDES)),
+const segmentSchema = v.object({
+  startAt: integerSchema,
+  endAt: integerSchema,
+  side: v.nullable(v.picklist(NURSING_SIDES)),
 });
-type Segment = z.infer<typeof segmentSchema>;
+type Segment = v.InferOutput<typeof segmentSchema>;
 
-export const stopwatchSchema = z.object({
+export const stopwatchSchema = v.object({
   /** Chosen at the start, so saving the same stopwatch twice writes one event. */
-  eventId: z.string(),
-  kind: z.enum(TIMED_KINDS),
+  eventId: v.string(),
+  kind: v.picklist(TIMED_KINDS),
   /** A `stopped` stopwatch has an end and waits to be saved. */
-  state: z.enum(['running', 'paused', 'stopped']),
+  state: v.picklist(['running', 'paused', 'stopped']),
   /**
    * The timed spans in order; the gaps between them are pauses. While running, the last `endAt`
    * is the latest clock reading that was stored.
    */
-  segments: z.array(segmentSchema).check(z.minLength(1)),
-  note: z.nullable(z.string()),
+  segments: v.pipe(v.array(segmentSchema), v.nonEmpty()),
+  note: v.nullable(v.string()),
 });
-export type Stopwatch = z.infer<typeof stopwatchSchema>;
+export type Stopwatch = v.InferOutput<typeof stopwatchSchema>;
 
 export function createStopwatch({
   eventId,

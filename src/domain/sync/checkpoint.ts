@@ -1,7 +1,8 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import type { CareEvent } from '../events/careEvent';
 import { DAY_MS, MINUTE_MS } from '../time/units';
+import { finiteNumberSchema, integerSchema } from '../validation/baseSchemas';
 import { ALL_TIME } from './chunks';
 
 /** A write is stamped when its request arrives, and becomes visible at most this much later. */
@@ -17,36 +18,42 @@ export interface EventChange {
   syncedAt: number;
 }
 
-export const cursorSchema = z.object({ value: z.number(), eventId: z.nullable(z.string()) });
+export const cursorSchema = v.object({
+  value: finiteNumberSchema,
+  eventId: v.nullable(v.string()),
+});
 
 /**
  * A position in a list that is ordered by one field and then by id. With a null `eventId` it lies
  * after every event whose field equals `value`.
  */
-export type Cursor = z.infer<typeof cursorSchema>;
+export type Cursor = v.InferOutput<typeof cursorSchema>;
 
 /** The cursor before every event of a newest-first list. */
 export const HISTORY_START: Cursor = { value: ALL_TIME.endAt, eventId: null };
 
-const digestSchema = z.object({ count: z.int(), updatedAtSum: z.string().check(z.regex(/^\d+$/)) });
+const digestSchema = v.object({
+  count: integerSchema,
+  updatedAtSum: v.pipe(v.string(), v.regex(/^\d+$/)),
+});
 
 /** Summarises a set of event versions. The sum is decimal text, because it can exceed 2^53. */
-export type Digest = z.infer<typeof digestSchema>;
+export type Digest = v.InferOutput<typeof digestSchema>;
 
 export const EMPTY_DIGEST: Digest = { count: 0, updatedAtSum: '0' };
 
-export const checkpointSchema = z.object({
+export const checkpointSchema = v.object({
   /** The last change received, by `syncedAt`. */
   cursor: cursorSchema,
   /** No write with a `syncedAt` up to this one can still appear. */
-  verifiedUntil: z.number(),
+  verifiedUntil: finiteNumberSchema,
   /** Summarises the known changes after `verifiedUntil`. */
   digest: digestSchema,
   /** The device time of the last snapshot that the server confirmed. */
-  confirmedAt: z.number(),
+  confirmedAt: finiteNumberSchema,
 });
 
-export type Checkpoint = z.infer<typeof checkpointSchema>;
+export type Checkpoint = v.InferOutput<typeof checkpointSchema>;
 
 export function isCheckpointExpired({ confirmedAt }: Checkpoint, now: number): boolean {
   return Math.abs(now - confirmedAt) > MAX_CHECKPOINT_AGE_MS;

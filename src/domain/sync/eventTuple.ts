@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { type CareEvent, EVENT_TYPES, type EventContent } from '../events/careEvent';
 import type { ImportRecord } from './importRecord';
@@ -48,13 +48,13 @@ function isEventTuple(value: unknown): boolean {
   return isRecordTuple(value) && typeof value[3] === 'number' && typeof value[4] === 'string';
 }
 
-export const eventTupleSchema = z.custom<EventTuple>(isEventTuple);
+export const eventTupleSchema = v.custom<EventTuple>(isEventTuple);
 
-export const eventTuplesSchema = z.custom<EventTuple[]>(
+export const eventTuplesSchema = v.custom<EventTuple[]>(
   (value) => Array.isArray(value) && value.every(isEventTuple),
 );
 
-export const recordTuplesSchema = z.custom<RecordTuple[]>(
+export const recordTuplesSchema = v.custom<RecordTuple[]>(
   (value) => Array.isArray(value) && value.every(isRecordTuple),
 );
 

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 /** Counts Unicode code points, the unit that forms, functions and security rules all use. */
 export function countCharacters(text: string): number {
@@ -6,8 +6,6 @@ export function countCharacters(text: string): number {
 }
 
 /** A string of 1 to `maxLength` code points. `message` is the error for any other length. */
-export function createTextSchema(maxLength: number, message?: string): z.ZodMiniString<string> {
-  return z
-    .string()
-    .check(z.refine((text) => text !== '' && countCharacters(text) <= maxLength, message));
+export function createTextSchema(maxLength: number, message?: string): v.GenericSchema<string> {
+  return v.pipe(v.string(), v.nonEmpty(message), v.maxCodePoints(maxLength, message));
 }

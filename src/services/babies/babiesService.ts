@@ -1,7 +1,8 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import type { Baby, BabyProfile } from '../../domain/family/baby';
 import type { Family } from '../../domain/family/family';
+import { finiteNumberSchema } from '../../domain/validation/baseSchemas';
 import type { Unsubscribe } from '../../ports/subscription';
 import { runInBackground } from '../background';
 import { createSerialQueue } from '../serialQueue';
@@ -14,12 +15,12 @@ import type { BabiesState, OpenBaby } from './openBaby';
 import { countEditsLostByRemoval } from './unsentEdits';
 import { watchFamilies } from './watchFamilies';
 
-const removalSchema = z.object({
-  babyId: z.string(),
-  babyName: z.string(),
-  unsentEditCount: z.number(),
+const removalSchema = v.object({
+  babyId: v.string(),
+  babyName: v.string(),
+  unsentEditCount: finiteNumberSchema,
 });
-export type Removal = z.infer<typeof removalSchema>;
+export type Removal = v.InferOutput<typeof removalSchema>;
 
 /** The babies of one account. Requests need the server and change nothing when they reject. */
 export interface BabiesService extends Service {
@@ -50,7 +51,7 @@ export async function openBabiesService(
     openBabyRegistry(dependencies),
     openPersistedStore(storage, {
       key: 'removals',
-      schema: z.array(removalSchema),
+      schema: v.array(removalSchema),
       defaultState: [],
     }),
     openInviteService(dependencies),

@@ -1,7 +1,8 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 
 import { type Family, familySchema } from '../../domain/family/family';
+import { parseValue } from '../../domain/validation/parseValue';
 import { runInBackground } from '../background';
 import type { BabyServices } from '../composition/babyServices';
 import type { AccountScope, BabyScope } from '../scope';
@@ -12,9 +13,9 @@ import type { ReadonlyStore } from '../store';
 import type { BabiesState, OpenBaby } from './openBaby';
 
 const STORAGE_KEY = 'families';
-const storedFamiliesSchema = z.object({
-  families: z.array(familySchema),
-  activeBabyId: z.nullable(z.string()),
+const storedFamiliesSchema = v.object({
+  families: v.array(familySchema),
+  activeBabyId: v.nullable(v.string()),
 });
 
 export interface BabyRegistryDependencies extends AccountScope {
@@ -136,7 +137,7 @@ export async function openBabyRegistry(
     },
     async saveFamily(unorderedFamily) {
       // Parsing gives the key order of the stored copy, which `reuseIfEqual` depends on.
-      const family = familySchema.parse(unorderedFamily);
+      const family = parseValue(familySchema, unorderedFamily);
       const existing = findBaby(family.baby.id);
       if (existing) updateFamily(existing, family);
       else await addFamily(family);

@@ -1,6 +1,5 @@
-import * as z from 'zod/mini';
-
 import { type IssuedInvite, issuedInviteSchema } from '../../domain/family/family';
+import { createRecordSchema } from '../../domain/validation/baseSchemas';
 import type { Unsubscribe } from '../../ports/subscription';
 import { keepSubscribed } from '../account/keepSubscribed';
 import { runInBackground } from '../background';
@@ -25,7 +24,7 @@ export async function openInviteService({
 }: Pick<AccountScope, 'storage' | 'backend' | 'clock'>): Promise<InviteService> {
   const store = await openPersistedStore<InvitesByBabyId>(storage, {
     key: 'invites',
-    schema: z.record(z.string(), issuedInviteSchema),
+    schema: createRecordSchema(issuedInviteSchema),
     defaultState: {},
   });
 

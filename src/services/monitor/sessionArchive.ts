@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { endSession } from '../../domain/monitor/monitorMachine';
 import { type MonitorSession, monitorSessionSchema } from '../../domain/monitor/monitorSession';
@@ -37,7 +37,7 @@ export async function openSessionArchive(storage: DocumentStorage): Promise<Sess
   const [history, storedCheckpoint] = await Promise.all([
     openPersistedStore(storage, {
       key: 'monitorHistory',
-      schema: z.array(monitorSessionSchema),
+      schema: v.array(monitorSessionSchema),
       defaultState: [],
     }),
     storage.read(CHECKPOINT_KEY, monitorSessionSchema),

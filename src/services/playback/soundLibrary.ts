@@ -1,8 +1,10 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 
 import { recordingNameSchema } from '../../domain/sounds/recordingRules';
 import { listSounds, type Recording, resolveSound, type Sound } from '../../domain/sounds/sound';
+import { createRecordSchema, finiteNumberSchema } from '../../domain/validation/baseSchemas';
+import { parseValue } from '../../domain/validation/parseValue';
 import type { AudioSource } from '../../ports/audioOutput';
 import type { SoundStore } from '../../ports/soundStore';
 import { runInBackground } from '../background';
@@ -12,11 +14,11 @@ import type { Service } from '../service';
 import { openPersistedStore } from '../storage/persistedStore';
 import type { ReadonlyStore } from '../store';
 
-const metadataSchema = z.object({
-  recordings: z.array(
-    z.object({ id: z.string(), title: z.string(), durationSec: z.nullable(z.number()) }),
+const metadataSchema = v.object({
+  recordings: v.array(
+    v.object({ id: v.string(), title: v.string(), durationSec: v.nullable(finiteNumberSchema) }),
   ),
-  bedtimeSoundIds: z.record(z.string(), z.nullable(z.string())),
+  bedtimeSoundIds: createRecordSchema(v.nullable(v.string())),
 });
 
 export interface SoundLibraryState {
@@ -42,7 +44,7 @@ export interface SoundLibrary extends Service {
   getAudioSource(sound: Sound): Promise<AudioSource>;
 }
 
-function toLibraryState(metadata: z.infer<typeof metadataSchema>): SoundLibraryState {
+function toLibraryState(metadata: v.InferOutput<typeof metadataSchema>): SoundLibraryState {
   return { sounds: listSounds(metadata.recordings), bedtimeSoundIds: metadata.bedtimeSoundIds };
 }
 
@@ -103,7 +105,7 @@ export async function openSoundLibrary({
       })),
     saveRecording: ({ title, tempUri, durationSec }) =>
       runWithStore(async (store) => {
-        const { id, name } = await store.save(recordingNameSchema.parse(title), tempUri);
+        const { id, name } = await store.save(parseValue(recordingNameSchema, title), tempUri);
         try {
           await updateRecordings((recordings) => [...recordings, { id, title: name, durationSec }]);
         } catch (error) {
@@ -116,7 +118,7 @@ export async function openSoundLibrary({
       updateRecordings((recordings) =>
         recordings.map((recording) =>
           recording.id === soundId
-            ? { ...recording, title: recordingNameSchema.parse(title) }
+            ? { ...recording, title: parseValue(recordingNameSchema, title) }
             : recording,
         ),
       ),

@@ -1,10 +1,9 @@
-import * as z from 'zod/mini';
-
 import {
   INITIAL_LOCAL_SETTINGS,
   type LocalSettings,
   localSettingsSchema,
 } from '../../domain/reminders/settingsVersions';
+import { createRecordSchema } from '../../domain/validation/baseSchemas';
 import type { DocumentStorage } from '../storage/documentStorage';
 import { openPersistedStore } from '../storage/persistedStore';
 import type { Subscribable } from '../sync/subscriptions';
@@ -19,7 +18,7 @@ export interface SettingsStore extends Subscribable {
 export async function openSettingsStore(storage: DocumentStorage): Promise<SettingsStore> {
   const store = await openPersistedStore(storage, {
     key: 'reminderSettings',
-    schema: z.record(z.string(), localSettingsSchema),
+    schema: createRecordSchema(localSettingsSchema),
     defaultState: {},
   });
 

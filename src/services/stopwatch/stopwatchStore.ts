@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import {
   advanceStopwatch,
@@ -28,7 +28,7 @@ export async function openStopwatchStore({
 }: Pick<BabyScope, 'storage' | 'clock' | 'lifecycle'>): Promise<StopwatchStore> {
   const store = await openPersistedStore(storage, {
     key: 'stopwatch',
-    schema: z.nullable(stopwatchSchema),
+    schema: v.nullable(stopwatchSchema),
     defaultState: null,
   });
   /** The latest clock reading since the stopwatch was last stored; in memory to spare the disk. */

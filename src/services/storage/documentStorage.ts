@@ -1,5 +1,6 @@
-import type * as z from 'zod/mini';
+import type * as v from 'valibot';
 
+import { parseValue } from '../../domain/validation/parseValue';
 import type { KeyValueStorage } from '../../ports/keyValueStorage';
 
 const FORMAT_VERSION = 1;
@@ -13,7 +14,7 @@ export interface DocumentStorage {
    * Resolves to null when `key` is absent or damaged. A damaged value is reported and moved under
    * `damaged/` in this scope, so a later write cannot destroy it.
    */
-  read<Value>(key: string, schema: z.ZodMiniType<Value>): Promise<Value | null>;
+  read<Value>(key: string, schema: v.GenericSchema<unknown, Value>): Promise<Value | null>;
   /** Reports the failure and rejects when the value cannot be stored. */
   write(key: string, value: unknown): Promise<void>;
   /** For expendable data: resolves to false, and reports nothing, when the value cannot be stored. */
@@ -36,12 +37,12 @@ function encodeDocument(value: unknown): string {
   return JSON.stringify({ version: FORMAT_VERSION, data: value });
 }
 
-function decodeDocument<Value>(text: string, schema: z.ZodMiniType<Value>): Value {
+function decodeDocument<Value>(text: string, schema: v.GenericSchema<unknown, Value>): Value {
   const { version, data } = JSON.parse(text) as { version: unknown; data: unknown };
   if (version !== FORMAT_VERSION) {
     throw new Error(`Stored version is ${String(version)}; expected ${FORMAT_VERSION}`);
   }
-  return schema.parse(data);
+  return parseValue(schema, data);
 }
 
 function createScopedStorage(

@@ -1,4 +1,4 @@
-import type * as z from 'zod/mini';
+import type * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 
 import { createSerialQueue } from '../serialQueue';
@@ -15,7 +15,7 @@ export interface PersistedStore<State> extends ReadonlyStore<State> {
 
 interface PersistedStoreOptions<State> {
   key: string;
-  schema: z.ZodMiniType<State>;
+  schema: v.GenericSchema<unknown, State>;
   defaultState: State;
 }
 

@@ -1,31 +1,32 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import type { CareEvent } from '../../domain/events/careEvent';
 import { getSum } from '../../domain/math/statistics';
 import { checkpointSchema, cursorSchema, HISTORY_START } from '../../domain/sync/checkpoint';
 import { getChunkIndex, getChunkStart } from '../../domain/sync/chunks';
 import { decodeEvent, encodeEvent, eventTuplesSchema } from '../../domain/sync/eventTuple';
+import { integerSchema } from '../../domain/validation/baseSchemas';
 import { getRecentStart, type SyncContext } from './syncContext';
 
 const MANIFEST_KEY = 'manifest';
 const PINNED_KEY = 'pinned';
 
-const progressSchema = z.object({
+const progressSchema = v.object({
   /** Null until the first sync. */
-  checkpoint: z.nullable(checkpointSchema),
+  checkpoint: v.nullable(checkpointSchema),
   /** How far back, by `startAt`, the copy is complete. */
   historyCursor: cursorSchema,
   /** Whether the growth records and the first event, which are never evicted, are complete. */
-  hasPinnedEvents: z.boolean(),
-  hasRecentEvents: z.boolean(),
+  hasPinnedEvents: v.boolean(),
+  hasRecentEvents: v.boolean(),
 });
 
-export type SyncProgress = z.infer<typeof progressSchema>;
+export type SyncProgress = v.InferOutput<typeof progressSchema>;
 
-const manifestSchema = z.object({
+const manifestSchema = v.object({
   progress: progressSchema,
-  chunkSizes: z.array(z.tuple([z.int(), z.int()])),
-  minChunkIndex: z.int(),
+  chunkSizes: v.array(v.strictTuple([integerSchema, integerSchema])),
+  minChunkIndex: integerSchema,
 });
 
 const INITIAL_PROGRESS: SyncProgress = {

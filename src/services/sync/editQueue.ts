@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import type { CareEvent } from '../../domain/events/careEvent';
 import { decodeEvent, encodeEvent, eventTupleSchema } from '../../domain/sync/eventTuple';
@@ -10,10 +10,12 @@ import { type SyncContext, writeWithPriority } from './syncContext';
 
 const QUEUE_KEY = 'edit-queue';
 
-const queueSchema = z.object({
-  edits: z.array(z.object({ operation: z.enum(['create', 'update']), event: eventTupleSchema })),
-  refusals: z.array(
-    z.object({ reason: z.enum(['gone', 'not-member', 'invalid']), event: eventTupleSchema }),
+const queueSchema = v.object({
+  edits: v.array(
+    v.object({ operation: v.picklist(['create', 'update']), event: eventTupleSchema }),
+  ),
+  refusals: v.array(
+    v.object({ reason: v.picklist(['gone', 'not-member', 'invalid']), event: eventTupleSchema }),
   ),
 });
 
@@ -54,7 +56,7 @@ async function readQueue({ storage, babyId }: SyncContext): Promise<QueueState> 
   };
 }
 
-function encodeQueue({ edits, refusals }: QueueState): z.infer<typeof queueSchema> {
+function encodeQueue({ edits, refusals }: QueueState): v.InferOutput<typeof queueSchema> {
   return {
     edits: edits.map((edit) => ({ ...edit, event: encodeEvent(edit.event) })),
     refusals: refusals.map((refusal) => ({ ...refusal, event: encodeEvent(refusal.event) })),

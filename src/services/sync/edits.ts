@@ -1,6 +1,7 @@
 import type { CareEvent, EventContent } from '../../domain/events/careEvent';
 import { careEventSchema } from '../../domain/events/eventSchema';
 import { isNewerVersion } from '../../domain/events/eventVersion';
+import { parseValue } from '../../domain/validation/parseValue';
 import type { Edit } from '../../ports/eventServer';
 import type { Unsubscribe } from '../../ports/subscription';
 import type { RefusedEdit } from './eventLog';
@@ -13,7 +14,7 @@ function createEdit(
 ): Edit {
   const { view, cache, queue, submitter, babyId, userId, createId } = replica;
   const previous = view.findNewestVersion(fields.id);
-  const event = careEventSchema.parse({
+  const event = parseValue(careEventSchema, {
     ...fields,
     babyId,
     createdBy: previous?.createdBy ?? userId,

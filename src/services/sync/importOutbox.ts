@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import type { CareEvent } from '../../domain/events/careEvent';
 import { getSum } from '../../domain/math/statistics';
@@ -6,6 +6,7 @@ import { splitIntoBatches } from '../../domain/sync/batches';
 import { compareByStart } from '../../domain/sync/eventIndex';
 import { decodeRecord, encodeRecord, recordTuplesSchema } from '../../domain/sync/eventTuple';
 import { createImportedEvent } from '../../domain/sync/importRecord';
+import { integerSchema } from '../../domain/validation/baseSchemas';
 import { createSerialQueue } from '../serialQueue';
 import { createChangeEmitter, type EventLayer } from './eventLayer';
 import { type SyncContext, writeWithPriority } from './syncContext';
@@ -16,13 +17,13 @@ const BATCH_SIZE = 150;
 /** The outbox may take this much storage, relative to the baby's share of the cache. */
 const CAPACITY_RATIO = 0.8;
 
-const indexSchema = z.object({
+const indexSchema = v.object({
   /** Also lists the batches that did not fit on disk, so that their loss is noticed. */
-  batches: z.array(z.object({ id: z.string(), count: z.int(), size: z.int() })),
-  wasInterrupted: z.boolean(),
+  batches: v.array(v.object({ id: v.string(), count: integerSchema, size: integerSchema })),
+  wasInterrupted: v.boolean(),
 });
 
-type OutboxIndex = z.infer<typeof indexSchema>;
+type OutboxIndex = v.InferOutput<typeof indexSchema>;
 type BatchEntry = OutboxIndex['batches'][number];
 
 /** Imported records that the server does not have yet. */

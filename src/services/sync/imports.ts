@@ -2,6 +2,7 @@ import type { CareEvent } from '../../domain/events/careEvent';
 import { careEventSchema } from '../../domain/events/eventSchema';
 import { splitIntoBatches } from '../../domain/sync/batches';
 import { createImportedEvent, type ImportRecord } from '../../domain/sync/importRecord';
+import { parseValue } from '../../domain/validation/parseValue';
 import type { Edit } from '../../ports/eventServer';
 import type { Unsubscribe } from '../../ports/subscription';
 import type { Replica } from './replica';
@@ -20,7 +21,7 @@ export async function importEvents(
   for (const [sliceIndex, slice] of splitIntoBatches(records, VALIDATION_SLICE_SIZE).entries()) {
     if (sliceIndex > 0) await yieldToEventLoop(clock);
     for (const record of slice.filter(({ id }) => !view.findNewestVersion(id))) {
-      newEvents.set(record.id, careEventSchema.parse(createImportedEvent(record, replica)));
+      newEvents.set(record.id, parseValue(careEventSchema, createImportedEvent(record, replica)));
     }
   }
   await outbox.addEvents([...newEvents.values()]);

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import type { CareEvent } from '../../../src/domain/events/careEvent';
 import { careEventSchema } from '../../../src/domain/events/eventSchema';
 import { isNewerVersion, MAX_CLOCK_LEAD_MS } from '../../../src/domain/events/eventVersion';
@@ -33,8 +35,7 @@ export function createFakeDatabase(clock: Clock, maxPageSize: number) {
     const stored = findEvent(event.babyId, event.id);
     if (!isMember(event.babyId, userId) || event.createdBy !== userId) return false;
     if (event.updatedAt > clock.getTime() + MAX_CLOCK_LEAD_MS) return false;
-    if (event.pauses.length > MAX_PAUSES_IN_RULES || !careEventSchema.safeParse(event).success)
-      return false;
+    if (event.pauses.length > MAX_PAUSES_IN_RULES || !v.is(careEventSchema, event)) return false;
     if (stored) return stored.createdBy === userId && isNewerVersion(event, stored);
     return operation === 'create' && !isPurgedReplay(event);
   }

@@ -1,13 +1,18 @@
+import * as v from 'valibot';
+
 import { displayNameFormSchema, signInFormSchema, signUpFormSchema } from '../accountForms';
 import { deriveDisplayName } from '../user';
 
-const parseEmail = (email: string) => signInFormSchema.safeParse({ email, password: 'x' });
-const parseName = (displayName: string) => displayNameFormSchema.safeParse({ displayName });
+const parseEmail = (email: string) => v.safeParse(signInFormSchema, { email, password: 'x' });
+const parseName = (displayName: string) => v.safeParse(displayNameFormSchema, { displayName });
 
 test.each([' Mom@Example.COM ', 'ｍｏｍ＠example．com'])(
   'normalises the email address %j',
   (email) => {
-    expect(parseEmail(email).data?.email).toBe('mom@example.com');
+    expect(parseEmail(email)).toMatchObject({
+      success: true,
+      output: { email: 'mom@example.com' },
+    });
   },
 );
 
@@ -26,18 +31,18 @@ test.each(['', 'mom', 'mom@example', 'mom@example,com', 'mom @example.com', 'mom
 );
 
 test('keeps the spaces of a password', () => {
-  expect(signInFormSchema.parse({ email: 'a@example.com', password: ' a b ' }).password).toBe(
+  expect(v.parse(signInFormSchema, { email: 'a@example.com', password: ' a b ' }).password).toBe(
     ' a b ',
   );
 });
 
 test('sign-up rejects a password of seven characters', () => {
-  const result = signUpFormSchema.safeParse({
+  const result = v.safeParse(signUpFormSchema, {
     displayName: 'Mom',
     email: 'a@example.com',
     password: '1234567',
   });
-  expect(result.error?.issues).toMatchObject([{ path: ['password'] }]);
+  expect(result.issues).toMatchObject([{ path: [{ key: 'password' }] }]);
 });
 
 test.each([
@@ -45,7 +50,10 @@ test.each([
   ['decomposed Korean letters', '민'.normalize('NFD').repeat(30)],
   ['emoji', '🐣'.repeat(30)],
 ])('accepts a name of 30 %s', (_, name) => {
-  expect(parseName(name).data?.displayName).toBe(name.normalize('NFC'));
+  expect(parseName(name)).toMatchObject({
+    success: true,
+    output: { displayName: name.normalize('NFC') },
+  });
 });
 
 test.each(['', '   ', 'a'.repeat(31)])('rejects the name %j', (name) => {
@@ -53,7 +61,10 @@ test.each(['', '   ', 'a'.repeat(31)])('rejects the name %j', (name) => {
 });
 
 test('collapses the whitespace in a name', () => {
-  expect(parseName('  Nana \n Jo ').data?.displayName).toBe('Nana Jo');
+  expect(parseName('  Nana \n Jo ')).toMatchObject({
+    success: true,
+    output: { displayName: 'Nana Jo' },
+  });
 });
 
 test.each([

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import * as v from 'valibot';
 
 import { BREAST_SIDES, createEventContent } from '../../events/careEvent';
 import { EVENT_KINDS } from '../../events/eventKinds';
@@ -192,7 +193,7 @@ test('whatever the form accepts can be stored', () => {
     fc.property(fc.constantFrom(...EVENT_KINDS), changes, units, (kind, values, options) => {
       const { content } = submitForm(kind, values, options);
       fc.pre(content !== undefined);
-      expect(eventContentSchema.safeParse(content).error).toBeUndefined();
+      expect(v.safeParse(eventContentSchema, content).issues).toBeUndefined();
     }),
     { seed: 1, numRuns: 200 },
   );

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { buildEvent } from '../../../../test/support/buildEvent';
 import type { CareEvent } from '../../events/careEvent';
 import { eventContentSchema } from '../../events/eventSchema';
@@ -96,7 +98,7 @@ describe('the stopwatch', () => {
 
 test('the source of a saved event holds content that Undo can store', () => {
   const { content } = createSavedEventSource(buildEvent({ type: 'bath', startAt: NOW }));
-  expect(eventContentSchema.safeParse(content).error).toBeUndefined();
+  expect(v.safeParse(eventContentSchema, content).issues).toBeUndefined();
 });
 
 describe('possible duplicates', () => {

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { createEventContent, type EventContent } from '../../events/careEvent';
 import { type EventKind, getEventType } from '../../events/eventKinds';
 import { createEditorSchema } from '../editorSchema';
@@ -32,13 +34,13 @@ export function buildContext(
 /** Opens the form of `kind`, applies `changes` and validates it. */
 export function submitForm(kind: EventKind, changes: Partial<EditorValues>, options?: FormOptions) {
   const context = buildContext(kind, options);
-  const result = createEditorSchema(context).safeParse({
+  const result = v.safeParse(createEditorSchema(context), {
     ...toEditorValues(context.base, context.units),
     ...changes,
   });
-  const issues = result.error?.issues ?? [];
+  const issues = result.issues ?? [];
   return {
-    content: result.data,
-    errors: Object.fromEntries(issues.map(({ path, message }) => [String(path[0]), message])),
+    content: result.success ? result.output : undefined,
+    errors: Object.fromEntries(issues.map((issue) => [String(v.getDotPath(issue)), issue.message])),
   };
 }

@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 
 import fc from 'fast-check';
 import { parse, unparse } from 'papaparse';
+import * as v from 'valibot';
 
 import {
   buildHuckleberryCsv,
@@ -110,8 +111,8 @@ test('any damaged row is either a storable record or a skipped row', () => {
       const filledRows = rows.filter((row) => row.join('').trim() !== '');
       expect(records.length + skippedRows.length).toBe(filledRows.length);
       for (const { id, content } of records) {
-        expect(idSchema.safeParse(id).error).toBeUndefined();
-        expect(eventContentSchema.safeParse(content).error).toBeUndefined();
+        expect(v.safeParse(idSchema, id).issues).toBeUndefined();
+        expect(v.safeParse(eventContentSchema, content).issues).toBeUndefined();
       }
     }),
     { seed: 1, numRuns: 1000 },

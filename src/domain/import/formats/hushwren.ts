@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { BREAST_SIDES, DIAPER_KINDS, NURSING_SIDES } from '../../events/careEvent';
 import { EVENT_KIND_LABELS, EVENT_KINDS, getEventType } from '../../events/eventKinds';
 import {
@@ -51,7 +53,7 @@ function readPauses(cell: Cell, dateOrder: DateOrder): TimeInterval[] {
 
 function readId(cell: Cell): string | undefined {
   const id = readText(cell);
-  if (id !== null && !idSchema.safeParse(id).success)
+  if (id !== null && !v.is(idSchema, id))
     throw createCellError(cell, 'is not an id. Leave it empty for a new record');
   return id ?? undefined;
 }

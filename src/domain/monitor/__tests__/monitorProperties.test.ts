@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import * as v from 'valibot';
 
 import { HOUR_MS } from '../../time/units';
 import { INPUT_TIMEOUT_MS, type MonitorAction } from '../monitorMachine';
@@ -109,7 +110,7 @@ it('ends with a storable session whose gaps are closed and do not overlap', () =
         driver.now,
       ];
       expect(boundaries).toEqual([...boundaries].sort((first, second) => first - second));
-      expect(monitorSessionSchema.parse(JSON.parse(JSON.stringify(session)))).toEqual(session);
+      expect(v.parse(monitorSessionSchema, JSON.parse(JSON.stringify(session)))).toEqual(session);
     }),
     PARAMETERS,
   );

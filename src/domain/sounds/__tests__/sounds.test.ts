@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import * as v from 'valibot';
 
 import { getEndFadeMs, getVolumeGain } from '../gain';
 import { recordingNameSchema } from '../recordingRules';
@@ -32,11 +33,11 @@ describe('recordingNameSchema', () => {
     ['🌙'.repeat(20), '🌙'.repeat(20)],
     ['자장'.repeat(10).normalize('NFD'), '자장'.repeat(10)],
   ])('accepts "%s"', (input, expectedName) => {
-    expect(recordingNameSchema.parse(input)).toBe(expectedName);
+    expect(v.parse(recordingNameSchema, input)).toBe(expectedName);
   });
 
   it.each(['', '   ', 'a'.repeat(21)])('rejects "%s" and names the limits', (input) => {
-    expect(recordingNameSchema.safeParse(input).error?.issues[0].message).toContain('1 to 20');
+    expect(v.safeParse(recordingNameSchema, input).issues?.[0].message).toContain('1 to 20');
   });
 });
 

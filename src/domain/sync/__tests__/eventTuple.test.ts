@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { buildEvent } from '../../../../test/support/buildEvent';
 import type { CareEvent } from '../../events/careEvent';
 import { decodeEvent, encodeEvent, eventTupleSchema } from '../eventTuple';
@@ -24,7 +26,7 @@ const OPTIONAL_FIELDS = {
 
 test.each(Object.entries(OPTIONAL_FIELDS))('%s survives storage', (field, value) => {
   const event = buildEvent({ type: 'memo', startAt: START_AT, [field]: value });
-  const tuple = eventTupleSchema.parse(JSON.parse(JSON.stringify(encodeEvent(event))));
+  const tuple = v.parse(eventTupleSchema, JSON.parse(JSON.stringify(encodeEvent(event))));
   expect(decodeEvent(tuple, event.babyId)).toEqual(event);
 });
 

@@ -1,9 +1,9 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { createTestStorage } from '../../../../test/support/fakeDevice';
 import { openPersistedStore } from '../persistedStore';
 
-const COUNTER = { key: 'counter', schema: z.number(), defaultState: 0 };
+const COUNTER = { key: 'counter', schema: v.number(), defaultState: 0 };
 
 test('a reopened store has the stored state', async () => {
   const { storage } = createTestStorage();
