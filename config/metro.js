@@ -5,10 +5,19 @@ const { withNativeWind } = require('nativewind/metro');
 
 const ROOT_DIRECTORY = join(__dirname, '..');
 
+/** The app imports these and @hookform/resolvers requires them, which would bundle two builds. */
+const DUAL_FORMAT_PACKAGES = ['react-hook-form', 'valibot'];
+
+function resolveRequest(context, moduleName, platform) {
+  const isESMImport = context.isESMImport || DUAL_FORMAT_PACKAGES.includes(moduleName);
+  return context.resolveRequest({ ...context, isESMImport }, moduleName, platform);
+}
+
 /** Returns the Metro config of the release project or the dev project. */
 function createMetroConfig(projectDirectory) {
   const config = getDefaultConfig(projectDirectory);
   config.watchFolders = [ROOT_DIRECTORY];
+  config.resolver.resolveRequest = resolveRequest;
   // Modules are evaluated on first use, which keeps Firebase and unopened screens out of start-up.
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
