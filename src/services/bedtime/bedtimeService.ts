@@ -15,6 +15,8 @@ import type { AccountScope } from '../scope';
 import type { Service } from '../service';
 import { openPersistedStore } from '../storage/persistedStore';
 import type { ReadonlyStore } from '../store';
+import { FALLBACK_SOUND_ID } from '../../domain/sounds/sound';
+import { combineCleanups, subscribeToAll } from '../sync/subscriptions';
 
 const FADE_IN_MS = 2 * SECOND_MS;
 
@@ -51,7 +53,27 @@ export async function openBedtimeService({
     schema: bedtimeStateSchema,
     defaultState: DEFAULT_BEDTIME_STATE,
   });
+  let defaultSoundId = getDefaultSoundId();
   let unsubscribe: Unsubscribe | undefined;
+
+  function getDefaultSoundId(): string {
+    const { activeBabyId } = babies.store.getState();
+    return activeBabyId === null
+      ? FALLBACK_SOUND_ID
+      : soundLibrary.getBedtimeSound(activeBabyId).id;
+  }
+
+  /** The monitor's sound follows the active baby's bedtime sound, unless the user selected another. */
+  function updateMonitorSound(): void {
+    const previousSoundId = defaultSoundId;
+    defaultSoundId = getDefaultSoundId();
+    if (
+      defaultSoundId !== previousSoundId &&
+      monitor.settings.getState().soundId === previousSoundId
+    ) {
+      monitor.updateSettings({ soundId: defaultSoundId });
+    }
+  }
 
   function stopSoundAndMonitor(): void {
     monitor.stopSession();
@@ -92,10 +114,13 @@ export async function openBedtimeService({
       if (!isSiblingAsleep(babyId)) stopSoundAndMonitor();
     },
     start() {
-      // An account without a baby has no screen from which the monitor could be stopped.
-      unsubscribe = babies.store.subscribe((state) => {
-        if (state.babies.length === 0) stopSoundAndMonitor();
-      });
+      unsubscribe = combineCleanups([
+        subscribeToAll([babies.store, soundLibrary.state], updateMonitorSound),
+        // An account without a baby has no screen from which the monitor could be stopped.
+        babies.store.subscribe((state) => {
+          if (state.babies.length === 0) stopSoundAndMonitor();
+        }),
+      ]);
     },
     dispose: () => unsubscribe?.(),
   };

@@ -105,3 +105,34 @@ it('runs, also after a relaunch, only while its own sleep is being timed', async
     false,
   ]);
 });
+
+describe("the monitor's default sound", () => {
+  const getMonitorSoundId = () => fixture.monitor.settings.getState().soundId;
+
+  beforeEach(() => fixture.bedtime.start());
+
+  it('is the bedtime sound', async () => {
+    await fixture.soundLibrary.setBedtimeSound('mina', 'rain');
+    await fixture.startLullaby();
+    expect(fixture.getStatus()).toMatchObject({ kind: 'playing', title: 'Rain' });
+  });
+
+  it('follows a change of the bedtime sound', async () => {
+    await fixture.soundLibrary.setBedtimeSound('mina', 'rain');
+    await fixture.soundLibrary.setBedtimeSound('mina', 'womb');
+    expect(getMonitorSoundId()).toBe('womb');
+  });
+
+  it('follows the active baby', async () => {
+    await fixture.soundLibrary.setBedtimeSound('jun', 'ocean');
+    await fixture.soundLibrary.setBedtimeSound('mina', 'rain');
+    fixture.babies.store.setState({ activeBabyId: 'jun' });
+    expect(getMonitorSoundId()).toBe('ocean');
+  });
+
+  it('does not replace a sound that was selected for the monitor', async () => {
+    fixture.monitor.updateSettings({ soundId: 'wren-song' });
+    await fixture.soundLibrary.setBedtimeSound('mina', 'rain');
+    expect(getMonitorSoundId()).toBe('wren-song');
+  });
+});
