@@ -1,20 +1,13 @@
 import { parseDecimal } from '../text/decimal';
-import { toMillilitres, type VolumeUnit } from '../units/volume';
-import { findByKeyword, foldText } from './cellText';
+import { toMillilitres } from '../units/volume';
+import { foldText } from './cellText';
 import { type Cell, createCellError } from './columns';
+import { findUnitSymbol } from '../units/unitSymbol';
 
 const QUANTITY_PATTERN = /^([\d.,]{1,30})(?:e([+-]?\d\d?))?\s*([a-z][a-z. ]*)?$/;
 const NO_VALUE_PATTERN = /^(|-|n\/a|null( [lr])?)$/i;
 /** In these units "1,200" is plausible as 1200. Above 9,999 only the decimal reading is. */
 const GROUPED_UNIT_PATTERN = /^(ml|min)/;
-
-const VOLUME_UNITS_BY_KEYWORD: Record<string, VolumeUnit> = {
-  ml: 'ml',
-  oz: 'oz',
-  floz: 'oz',
-  ounce: 'oz',
-  ounces: 'oz',
-};
 
 interface Quantity {
   value: number;
@@ -47,8 +40,8 @@ export function readQuantity(cell: Cell): Quantity | null {
 export function readMillilitres(cell: Cell): number | null {
   const quantity = readQuantity(cell);
   if (!quantity) return null;
-  const unit = findByKeyword(VOLUME_UNITS_BY_KEYWORD, quantity.unit);
-  if (!unit) throw createCellError(cell, 'needs the unit ml or oz');
+  const unit = findUnitSymbol(quantity.unit);
+  if (unit !== 'ml' && unit !== 'oz') throw createCellError(cell, 'needs the unit ml or oz');
   return toMillilitres(quantity.value, unit);
 }
 

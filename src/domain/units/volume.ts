@@ -3,7 +3,7 @@ import { roundDecimal } from '../text/decimal';
 export const VOLUME_UNITS = ['ml', 'oz'] as const;
 export type VolumeUnit = (typeof VOLUME_UNITS)[number];
 
-const ML_PER_UNIT: Record<VolumeUnit, number> = { ml: 1, oz: 29.57 };
+export const ML_PER_UNIT: Record<VolumeUnit, number> = { ml: 1, oz: 29.57 };
 
 /** Converts `amount` to millilitres at storage precision. */
 export function toMillilitres(amount: number, unit: VolumeUnit): number {

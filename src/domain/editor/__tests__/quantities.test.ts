@@ -11,6 +11,15 @@ describe('amounts', () => {
     ['0.04', 'oz', 1.183],
     [' 120 ', 'ml', 120],
     ['120ml', 'ml', 120],
+    ['120 mls', 'ml', 120],
+    ['120cc', 'ml', 120],
+    ['１２０㎖', 'ml', 120],
+    ['4 fl. oz.', 'oz', 118.28],
+    ['4 OZ', 'ml', 118.28],
+    ['120ml', 'oz', 120],
+    ['1/2', 'oz', 14.785],
+    ['4 1/2 oz', 'oz', 133.065],
+    ['4½', 'oz', 133.065],
     ['1', 'ml', 1],
     ['500', 'ml', 500],
   ] as const)('"%s" in %s is stored as %d ml', (amount, volumeUnit, expected) => {
@@ -37,7 +46,7 @@ describe('amounts', () => {
     );
   });
 
-  test.each(['0', '501', '-5', '1e2', 'lots', '4 oz'])(
+  test.each(['0', '501', '-5', '1e2', 'lots', '4 kg', '60/120', '41/2'])(
     '"%s" is refused as an amount in ml',
     (amount) => {
       expect(submitForm('formula', { amount }).errors.amount).toBe(
@@ -60,6 +69,9 @@ describe('amounts', () => {
     ['500', 'ml', 1, '500'],
     ['2,5', 'oz', 1, '3'],
     ['16.5', 'oz', 1, '16.5'],
+    ['5', 'ml', -1, '5'],
+    ['16.9', 'oz', 1, '16.9'],
+    ['900', 'ml', -1, '500'],
   ] as const)('stepping "%s" %s by %i gives %s', (text, unit, direction, expected) => {
     expect(stepAmount(text, unit, direction)).toBe(expected);
   });
@@ -81,6 +93,11 @@ describe('growth', () => {
       { growthSystem: 'us' },
     );
     expect(content).toMatchObject({ weightKg: 3.4019, lengthCm: 50.8, headCm: 35.56 });
+  });
+
+  test('a typed unit overrides that of the field', () => {
+    const { content } = submitForm('development', { weightKg: '7.5 lbs', lengthCm: '20 inches' });
+    expect(content).toMatchObject({ weightKg: 3.4019, lengthCm: 50.8 });
   });
 
   test('a metric weight opened in US units and saved untouched is unchanged', () => {

@@ -5,15 +5,15 @@ import {
   type GrowthField,
   toMetricGrowth,
 } from '../../units/growth';
-import { toKeyword } from '../cellText';
 import type { Cell } from '../columns';
 import { isGrowthInRange } from '../contentLimits';
 import type { DraftBody } from '../importFormat';
 import { readQuantity } from '../quantities';
+import { findUnitSymbol } from '../../units/unitSymbol';
 
 /** Returns null for other units, such as "lbs.oz", whose decimals have no established meaning. */
 function convertMeasurement(field: GrowthField, value: number, unit: string): number | null {
-  const symbol = toKeyword(unit).replace(/s$/, '');
+  const symbol = findUnitSymbol(unit);
   const { units } = GROWTH_MEASURES[field];
   const system = GROWTH_SYSTEMS.find((candidate) => units[candidate].symbol === symbol);
   return system ? toMetricGrowth(field, value, system) : null;
