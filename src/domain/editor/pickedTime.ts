@@ -29,12 +29,21 @@ function getLaterOccurrence(instant: number): number {
   return toWallClockMinute(later) === toWallClockMinute(instant) ? later : instant;
 }
 
+/** Pickers return the first occurrence of a repeated time, even when opened in the second. */
+function resolveOccurrence({ pickedAt, shownAt, now }: TimePick): number {
+  const isShownInRepeat = getLaterOccurrence(shownAt - HOUR_MS) === shownAt;
+  const laterAt = getLaterOccurrence(pickedAt);
+  return isShownInRepeat && laterAt <= now ? laterAt : pickedAt;
+}
+
 /** Returns the past instant that a pick means: 23:40, picked at 00:20, is yesterday's. */
 export function resolvePickedTime({ pickedAt, shownAt, now }: TimePick): number {
   // Pickers drop seconds, so confirming the shown time must not move it.
   if (toWallClockMinute(pickedAt) === toWallClockMinute(shownAt)) return shownAt;
   const isLaterToday = isSameDay(pickedAt, now) && pickedAt - now >= MIN_DAY_CHANGE_GAP_MS;
-  return isLaterToday && isSameDay(pickedAt, shownAt) ? addDays(pickedAt, -1).getTime() : pickedAt;
+  return isLaterToday && isSameDay(pickedAt, shownAt)
+    ? addDays(pickedAt, -1).getTime()
+    : resolveOccurrence({ pickedAt, shownAt, now });
 }
 
 /** Like `resolvePickedTime`; an end before `startAt` can also mean the repeated hour or the next day. */

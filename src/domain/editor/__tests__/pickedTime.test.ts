@@ -26,6 +26,18 @@ describe('a picked start', () => {
     ).toBe(pickedAt);
   });
 
+  test.each([
+    ['01:10', '01:10-05:00'],
+    ['01:50', '01:50-04:00'],
+  ])('%s picked at 01:20 EST, after clocks went back, is %s', (pickedTime, expectedTime) => {
+    runInTimeZone('America/New_York', () => {
+      const now = Date.parse('2024-11-03T01:20-05:00');
+      expect(pickStart(Date.parse(`2024-11-03T${pickedTime}`), now)).toBe(
+        Date.parse(`2024-11-03T${expectedTime}`),
+      );
+    });
+  });
+
   test('confirming the shown minute keeps its seconds', () => {
     expect(pickStart(toInstant(7, '14:00'), toInstant(7, '14:00:40'))).toBe(
       toInstant(7, '14:00:40'),
