@@ -93,7 +93,7 @@ export async function openStopwatchService(
     await eventLog.saveEvent(stopwatch.eventId, content);
     await clearStopwatch(stopwatch);
     return async () => {
-      await store.update(() => ({ ...stopwatch, note: content.note, eventId: createId() }));
+      await store.update(() => ({ ...stopwatch, note: content.note }));
       await eventLog.deleteEvent(stopwatch.eventId);
     };
   }

@@ -124,6 +124,23 @@ describe('finishing', () => {
   });
 });
 
+test('undo keeps the eventId, by which a bedtime refers to its stopwatch', async () => {
+  const device = await runStopwatch('sleep', 5);
+  const eventId = device.service.store.getState()?.eventId;
+  const result = await device.service.finishTiming();
+  if (result.status === 'saved') await result.undo();
+  expect(device.service.store.getState()).toMatchObject({ eventId });
+});
+
+test('a kill during undo leaves one record and no stopwatch', async () => {
+  const device = await runStopwatch('sleep', 5);
+  const result = await device.service.finishTiming();
+  jest.spyOn(device.eventLog, 'deleteEvent').mockRejectedValueOnce(new Error('killed'));
+  await expect(result.status === 'saved' && result.undo()).rejects.toThrow('killed');
+  await device.restartApp();
+  expect([device.listEvents().length, device.service.store.getState()]).toEqual([1, null]);
+});
+
 test('undo after switching stopwatches restores the first one', async () => {
   const device = await runStopwatch('nursing', 12);
   const result = await device.service.finishTiming();
