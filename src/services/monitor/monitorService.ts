@@ -91,8 +91,8 @@ export async function openMonitorService(scope: MonitorDependencies): Promise<Mo
     store.setState({ isWakeLockRefused }),
   );
   let active: { run: MonitorRun; subscriptions: Unsubscribe[] } | null = null;
-  // Every start and stop takes a new id. A start that awaits a permission compares ids and quits.
-  let latestCommandId = 0;
+  // Every start and stop increments the id of its kind, which cancels a start that awaits a permission.
+  const latestCommandIds: Record<RunKind, number> = { session: 0, roomTest: 0 };
 
   async function requestMicrophone(): Promise<boolean> {
     const isGranted = (await microphonePermission.request()) === 'granted';
@@ -114,10 +114,15 @@ export async function openMonitorService(scope: MonitorDependencies): Promise<Mo
   }
 
   function stopRun(): void {
-    latestCommandId++;
+    latestCommandIds.roomTest++;
     active?.run.dispatch({ type: 'stop' });
     active?.subscriptions.forEach((unsubscribe) => unsubscribe());
     active = null;
+  }
+
+  function stopSession(): void {
+    latestCommandIds.session++;
+    stopRun();
   }
 
   function publishSession(state: MonitorState): void {
@@ -167,19 +172,20 @@ export async function openMonitorService(scope: MonitorDependencies): Promise<Mo
     },
     async startSession() {
       if (store.getState().current) return;
-      const commandId = ++latestCommandId;
+      const commandId = ++latestCommandIds.session;
       store.setState({ summary: null });
       if (!(await requestMicrophone())) return;
       store.setState({
         areNotificationsDenied: (await notifier.permission.request()) !== 'granted',
       });
-      if (commandId === latestCommandId) startRun('session');
+      if (commandId === latestCommandIds.session) startRun('session');
     },
-    stopSession: stopRun,
+    stopSession,
     async startRoomTest() {
       if (active) return;
-      const commandId = ++latestCommandId;
-      if ((await requestMicrophone()) && commandId === latestCommandId) startRun('roomTest');
+      const commandId = ++latestCommandIds.roomTest;
+      if ((await requestMicrophone()) && commandId === latestCommandIds.roomTest)
+        startRun('roomTest');
     },
     stopRoomTest() {
       if (!store.getState().current) stopRun();
@@ -197,7 +203,7 @@ export async function openMonitorService(scope: MonitorDependencies): Promise<Mo
     },
     dispose() {
       unsubscribe();
-      stopRun();
+      stopSession();
     },
   };
 }

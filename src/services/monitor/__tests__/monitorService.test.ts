@@ -262,6 +262,13 @@ describe('the room test', () => {
     ]).toEqual([null, [], []]);
   });
 
+  it('does not cancel a pending session start when it stops', async () => {
+    const pendingStart = fixture.monitor.startSession();
+    fixture.monitor.stopRoomTest();
+    await pendingStart;
+    expect(fixture.getSession()?.state).toBe('listening');
+  });
+
   it('applies a new sensitivity at once', async () => {
     const getThresholdDb = () => fixture.monitor.levels.getState().at(-1)?.thresholdDb;
     await fixture.monitor.startRoomTest();
