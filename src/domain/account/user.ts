@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { MAX_NAME_LENGTH } from '../family/baby';
-import { normalizeName } from '../family/nameField';
+import { toSingleLine } from '../text/singleLine';
 
 const FALLBACK_DISPLAY_NAME = 'Caregiver';
 
@@ -25,6 +25,6 @@ export const SIGN_IN_METHOD_NAMES: Record<SignInMethod, string> = {
  * long. It never uses the email address, because the whole family sees the result.
  */
 export function deriveDisplayName(providedName: string | null): string {
-  const characters = Array.from(normalizeName(providedName ?? ''));
+  const characters = Array.from(toSingleLine(providedName ?? ''));
   return characters.slice(0, MAX_NAME_LENGTH).join('').trimEnd() || FALLBACK_DISPLAY_NAME;
 }

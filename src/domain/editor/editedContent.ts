@@ -2,14 +2,11 @@ import { type BreastSide, type EventContent, getActiveDuration } from '../events
 import { createSideFields, type SideFields } from '../stopwatch/nursingSides';
 import { clipIntervals } from '../time/interval';
 import { type EditorContext, type EditorValues, parseQuantities } from './editorValues';
+import { toSingleLine } from '../text/singleLine';
 
 /** Returns `text` as it is stored, which is also how its length is counted. */
 export function cleanText(text: string): string {
   return text.normalize('NFC').trim();
-}
-
-function toSingleLine(text: string): string | null {
-  return cleanText(text).replace(/\s+/g, ' ') || null;
 }
 
 /** Fits the side times of `base` to an edited `breastSide` and `durationMs`. */
@@ -47,8 +44,8 @@ export function toEditedContent(values: EditorValues, context: EditorContext): E
     ...getEditedSides(base, values.breastSide, getActiveDuration(timing)),
     amountMl: quantities.amount.value,
     diaperKind: values.diaperKind,
-    medicineName: toSingleLine(values.medicineName),
-    dose: toSingleLine(values.dose),
+    medicineName: toSingleLine(values.medicineName) || null,
+    dose: toSingleLine(values.dose) || null,
     note: cleanText(values.note) || null,
     weightKg: quantities.weightKg.value,
     lengthCm: quantities.lengthCm.value,

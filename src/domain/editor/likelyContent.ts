@@ -6,7 +6,7 @@ import { type EventKind, getEventKind, getEventType } from '../events/eventKinds
 import { findLastNursingSide, getOtherSide } from '../stopwatch/nursingSides';
 import { type DayKey, getDayStart } from '../time/calendarDay';
 import { hasSection } from './editorLayouts';
-import { floorToMinute } from './pickedTime';
+import { floorToMinute } from '../time/minutes';
 
 export interface NewEventRequest {
   kind: EventKind;

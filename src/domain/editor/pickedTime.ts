@@ -2,6 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { isSameDay } from 'date-fns/isSameDay';
 
 import { HOUR_MS, MINUTE_MS } from '../time/units';
+import { floorToMinute } from '../time/minutes';
 
 /** A smaller gap is treated as an input error, not as a time on the adjacent day. */
 const MIN_DAY_CHANGE_GAP_MS = 6 * HOUR_MS;
@@ -13,9 +14,7 @@ interface TimePick {
   now: number;
 }
 
-export function floorToMinute(instant: number): number {
-  return instant - (instant % MINUTE_MS);
-}
+export { floorToMinute };
 
 function toWallClockMinute(instant: number): number {
   return Math.floor(instant / MINUTE_MS) - new Date(instant).getTimezoneOffset();

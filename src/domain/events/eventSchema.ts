@@ -71,15 +71,6 @@ function createEndCheck<Content extends EventContent>(): v.CheckAction<Content, 
   return v.check<Content, string>(hasValidEnd, END_ERROR);
 }
 
-/**
- * What may be stored. Nothing here depends on the current time, so a record made on a device
- * with a wrong clock still syncs; the editor rejects future times.
- */
-export const eventContentSchema: v.GenericSchema<unknown, EventContent> = v.pipe(
-  v.strictObject(contentShape),
-  createEndCheck(),
-);
-
 const eventShape = {
   ...contentShape,
   id: idSchema,
@@ -90,6 +81,10 @@ const eventShape = {
   deleted: v.boolean(),
 };
 
+/**
+ * What may be stored. Nothing here depends on the current time, so a record made on a device
+ * with a wrong clock still syncs; the editor rejects future times.
+ */
 export const careEventSchema: v.GenericSchema<unknown, CareEvent> = v.pipe(
   v.strictObject(eventShape),
   createEndCheck(),

@@ -34,7 +34,7 @@ function isSpanInRange({ startAt, endAt }: Pick<EventContent, 'startAt' | 'endAt
 }
 
 /**
- * Says, for the user, which limit of `eventContentSchema` the `content` exceeds. Running the schema
+ * Says, for the user, which limit of `careEventSchema` the `content` exceeds. Running the schema
  * itself on each row would take a third of the preview's time; the event log runs it on import.
  */
 export function findLimitViolation(content: EventContent): string | undefined {

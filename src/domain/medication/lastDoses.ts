@@ -15,9 +15,15 @@ export function listLastDoses(events: readonly CareEvent[]): DoseEvent[] {
   return [...doseByName.values()].sort((first, second) => second.startAt - first.startAt);
 }
 
-export function findDoseByName(doses: readonly DoseEvent[], name: string): DoseEvent | undefined {
+export function listDosesOfMedicine(events: readonly CareEvent[], name: string): DoseEvent[] {
   const normalizedName = normalizeMedicineName(name);
-  return doses.find((dose) => normalizeMedicineName(dose.medicineName) === normalizedName);
+  return events
+    .filter(isDoseEvent)
+    .filter((dose) => normalizeMedicineName(dose.medicineName) === normalizedName);
+}
+
+export function findDoseByName(doses: readonly DoseEvent[], name: string): DoseEvent | undefined {
+  return listDosesOfMedicine(doses, name).at(0);
 }
 
 /** Returns the doses whose medicine name contains `query`; all of them for an empty `query`. */

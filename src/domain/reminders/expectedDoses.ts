@@ -1,6 +1,5 @@
 import type { CareEvent } from '../events/careEvent';
-import { isDoseEvent, listLastDoses } from '../medication/lastDoses';
-import { normalizeMedicineName } from '../medication/medicineName';
+import { listDosesOfMedicine, isDoseEvent, listLastDoses } from '../medication/lastDoses';
 import { type DayKey, getDayInterval, getDayStart, shiftDay, toDayKey } from '../time/calendarDay';
 import { containsInstant, type TimeInterval } from '../time/interval';
 import { DAY_MS, MINUTE_MS } from '../time/units';
@@ -86,10 +85,7 @@ export function listExpectedDoses(events: readonly CareEvent[], now: number): Ex
 
   return listLastDoses(doses)
     .flatMap(({ medicineName }) => {
-      const key = normalizeMedicineName(medicineName);
-      const doseTimes = doses
-        .filter((dose) => normalizeMedicineName(dose.medicineName) === key)
-        .map((dose) => dose.startAt);
+      const doseTimes = listDosesOfMedicine(doses, medicineName).map((dose) => dose.startAt);
       return listSlots(doseTimes, today).map((slot) => ({
         ...slot,
         medicineName,

@@ -1,5 +1,3 @@
-import { startOfMinute } from 'date-fns/startOfMinute';
-
 import { estimateNextFeed } from '../estimates/nextFeed';
 import { toRhythmHistory } from '../estimates/rhythmHistory';
 import { type CareEvent, isFeed } from '../events/careEvent';
@@ -9,6 +7,7 @@ import { normalizeMedicineName } from '../medication/medicineName';
 import { HOUR_MS, MINUTE_MS } from '../time/units';
 import { listExpectedDoses } from './expectedDoses';
 import { isMedicineMuted, type ReminderSettings } from './reminderSettings';
+import { floorToMinute } from '../time/minutes';
 
 export const DOSE_DELAY_MIN = 30;
 /** A feed that is this far overdue was probably given and not logged. */
@@ -48,7 +47,7 @@ function planFeedReminder(input: PlanInput): Reminder[] {
   if (!estimate || now >= estimate.expectedAt + FEED_EXPIRY_MS) return [];
 
   const lastFeed = feeds[feeds.length - 1];
-  const fireAt = startOfMinute(estimate.expectedAt).getTime() - settings.feedLeadMin * MINUTE_MS;
+  const fireAt = floorToMinute(estimate.expectedAt) - settings.feedLeadMin * MINUTE_MS;
   // Otherwise, with feeds in quick succession, saving a feed would fire its own reminder.
   if (fireAt <= (lastFeed.endAt ?? lastFeed.startAt)) return [];
 

@@ -1,16 +1,11 @@
 import { getMedian } from '../math/statistics';
+import { getMinuteOfDay, MINUTES_PER_DAY } from '../time/minutes';
 
-const MINUTES_PER_DAY = 24 * 60;
 const NOON_MINUTE = 12 * 60;
 /** Wider spreads, such as 08:00 and 20:00, are several doses a day and take the plain median. */
 const MAX_OVERNIGHT_SPREAD_MIN = 8 * 60;
 /** A dose this close to the usual time counts for it, even from the other side of midnight. */
 export const MIDNIGHT_MARGIN_MIN = 2 * 60;
-
-function getMinuteOfDay(instant: number): number {
-  const date = new Date(instant);
-  return date.getHours() * 60 + date.getMinutes();
-}
 
 /** Returns the median wall-clock minute of `instants`: 23:50 and 00:10 give 0, not noon. */
 export function getUsualMinute(instants: readonly number[]): number {

@@ -1,6 +1,5 @@
 import type { CareEvent } from '../events/careEvent';
-import { type DoseEvent, isDoseEvent, listLastDoses } from '../medication/lastDoses';
-import { normalizeMedicineName } from '../medication/medicineName';
+import { listDosesOfMedicine, type DoseEvent, listLastDoses } from '../medication/lastDoses';
 import { toDayKey } from '../time/calendarDay';
 import type { DisplayFormat } from '../totals/displayFormat';
 import { formatGrowth, GROWTH_FIELDS, GROWTH_MEASURES } from '../units/growth';
@@ -9,22 +8,12 @@ import { html, type Markup, renderRow, renderTableHead } from './markup';
 /** The rows that fit under a 30-day table. */
 const MAX_ROW_COUNT = 8;
 
-function listDosesOfMedicine(
-  { medicineName }: DoseEvent,
-  events: readonly CareEvent[],
-): DoseEvent[] {
-  const normalizedName = normalizeMedicineName(medicineName);
-  return events
-    .filter(isDoseEvent)
-    .filter((dose) => normalizeMedicineName(dose.medicineName) === normalizedName);
-}
-
 function renderMedicineRow(
   lastDose: DoseEvent,
   events: readonly CareEvent[],
   format: DisplayFormat,
 ): Markup {
-  const doses = listDosesOfMedicine(lastDose, events);
+  const doses = listDosesOfMedicine(events, lastDose.medicineName);
   return renderRow([
     lastDose.medicineName,
     doses.length,
@@ -40,7 +29,9 @@ export function renderMedicines(events: readonly CareEvent[], format: DisplayFor
   if (lastDoses.length === 0) return html`<p>None logged in these days.</p>`;
   const otherMedicines = lastDoses
     .slice(MAX_ROW_COUNT)
-    .map((dose) => `${dose.medicineName} (${listDosesOfMedicine(dose, events).length})`);
+    .map(
+      (dose) => `${dose.medicineName} (${listDosesOfMedicine(events, dose.medicineName).length})`,
+    );
   return html`<table class="medicines">
       ${renderTableHead(['Medicine', 'Doses', 'Days', 'Last given', 'Last dose'])}
       ${lastDoses.slice(0, MAX_ROW_COUNT).map((dose) => renderMedicineRow(dose, events, format))}

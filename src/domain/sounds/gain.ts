@@ -1,5 +1,6 @@
 import { clampValue } from '../math/clamp';
 import { SECOND_MS } from '../time/units';
+import { convertDbToGain } from '../math/decibels';
 
 const VOLUME_RANGE_DB = 30;
 const MAX_END_FADE_MS = 30 * SECOND_MS;
@@ -10,7 +11,7 @@ const MAX_END_FADE_FRACTION = 0.1;
  * decibels. Position 0 is not mute, so the cry monitor's lullaby can never be silent.
  */
 export function getVolumeGain(volume: number): number {
-  return 10 ** (((volume - 1) * VOLUME_RANGE_DB) / 20);
+  return convertDbToGain((volume - 1) * VOLUME_RANGE_DB);
 }
 
 /** Maps the linear `progress` of a fade, 0 (silent) to 1, to a gain that eases at both ends. */

@@ -1,7 +1,7 @@
 import type { LocaleSettings } from '../time/dateFormatter';
 import type { TimeInterval } from '../time/interval';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/units';
 import type { DayTotals } from './dayTotals';
+import { getMinuteOfDay, MINUTES_PER_DAY } from '../time/minutes';
 
 /** Positions on a 24-hour axis, from 0 to 1. */
 export interface DayRhythm {
@@ -11,9 +11,7 @@ export interface DayRhythm {
 
 /** Uses the local clock, so that days of 23 and 25 hours line up with the axis. */
 function getAxisPosition(instant: number, day: TimeInterval): number {
-  if (instant >= day.endAt) return 1;
-  const date = new Date(instant);
-  return (date.getHours() * HOUR_MS + date.getMinutes() * MINUTE_MS) / DAY_MS;
+  return instant >= day.endAt ? 1 : getMinuteOfDay(instant) / MINUTES_PER_DAY;
 }
 
 export function getDayRhythm({ interval, sleepIntervals, feedStarts }: DayTotals): DayRhythm {

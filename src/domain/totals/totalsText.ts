@@ -2,10 +2,10 @@ import { formatCount } from '../text/plural';
 import { type DayKey, getDayInterval } from '../time/calendarDay';
 import type { DateFormatter } from '../time/dateFormatter';
 import { formatDuration } from '../time/duration';
-import { MINUTE_MS } from '../time/units';
 import { formatVolume, type VolumeUnit } from '../units/volume';
 import { type DayTotals, getDaytime } from './dayTotals';
 import { joinDetails } from './displayFormat';
+import { floorToMinute } from '../time/minutes';
 
 export function describeFeeds({ feedCount, bottleMl }: DayTotals, unit: VolumeUnit): string {
   return joinDetails([
@@ -20,10 +20,6 @@ export function describeNursing({ nursingMs }: DayTotals): string {
 
 export function describePumping({ pumpingMl }: DayTotals, unit: VolumeUnit): string {
   return `${formatVolume(pumpingMl, unit)} pumped`;
-}
-
-function floorToMinute(durationMs: number): number {
-  return durationMs - (durationMs % MINUTE_MS);
 }
 
 export function describeSleep({ sleepMs, nightSleepMs }: DayTotals): string {

@@ -11,7 +11,7 @@ import type { AccountScope } from '../scope';
 import type { Service } from '../service';
 import type { ReadonlyStore } from '../store';
 import type { DeviceAccounts } from './deviceAccounts';
-import { keepSubscribed } from './keepSubscribed';
+import { keepSubscribed } from '../keepSubscribed';
 import type { SessionEnd, SessionState } from './session';
 
 export interface OpenAccount {

@@ -1,7 +1,7 @@
 import { type IssuedInvite, issuedInviteSchema } from '../../domain/family/family';
 import { createRecordSchema } from '../../domain/validation/baseSchemas';
 import type { Unsubscribe } from '../../ports/subscription';
-import { keepSubscribed } from '../account/keepSubscribed';
+import { keepSubscribed } from '../keepSubscribed';
 import { runInBackground } from '../background';
 import type { AccountScope } from '../scope';
 import { openPersistedStore } from '../storage/persistedStore';

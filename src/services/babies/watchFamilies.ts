@@ -1,6 +1,6 @@
 import type { Family } from '../../domain/family/family';
 import type { Unsubscribe } from '../../ports/subscription';
-import { keepSubscribed } from '../account/keepSubscribed';
+import { keepSubscribed } from '../keepSubscribed';
 import type { AccountScope } from '../scope';
 
 interface FamilyListeners {

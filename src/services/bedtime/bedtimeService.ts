@@ -16,7 +16,7 @@ import type { Service } from '../service';
 import { openPersistedStore } from '../storage/persistedStore';
 import type { ReadonlyStore } from '../store';
 import { FALLBACK_SOUND_ID } from '../../domain/sounds/sound';
-import { combineCleanups, subscribeToAll } from '../sync/subscriptions';
+import { combineCleanups, subscribeToAll } from '../subscriptions';
 
 const FADE_IN_MS = 2 * SECOND_MS;
 

@@ -11,6 +11,7 @@ import type { Playback, PlaybackState } from '../playback/playbackState';
 import type { SoundLibrary } from '../playback/soundLibrary';
 import type { AccountScope } from '../scope';
 import type { MonitorRun } from './monitorRun';
+import { combineCleanups } from '../subscriptions';
 
 const LULLABY_FADE_IN_MS = 4 * SECOND_MS;
 
@@ -81,11 +82,10 @@ export function connectPlayback(
 
   stopInterruptedSound();
   reportSound();
-  const subscriptions = [
+  return combineCleanups([
     // On iOS an open stream silences playback, and closing it later would end the audio session.
     playback.addBeforePlayHook(() => microphone.close()),
     playback.state.subscribe(handlePlaybackChange),
     run.state.subscribe(handleRunChange),
-  ];
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  ]);
 }

@@ -12,7 +12,6 @@ import type { Unsubscribe } from '../../ports/subscription';
 import { runInBackground } from '../background';
 import type { AccountScope } from '../scope';
 import type { Service } from '../service';
-import { openPersistedStore } from '../storage/persistedStore';
 import type { ReadonlyStore } from '../store';
 import { connectMicrophone, type MicrophoneDependencies } from './connectMicrophone';
 import { connectPlayback, type PlaybackDependencies } from './connectPlayback';
@@ -21,6 +20,8 @@ import { createMonitorNotifications, type NotificationDependencies } from './mon
 import { type MonitorRun, type RunDependencies, startMonitorRun } from './monitorRun';
 import { openSessionArchive } from './sessionArchive';
 import { createWakeLockSetter } from './wakeLockSetter';
+import { openOptimisticStore } from '../storage/optimisticStore';
+import { combineCleanups } from '../subscriptions';
 
 export interface MonitorSnapshot {
   /** The running session. It changes ten times a second, so components select from it. */
@@ -66,8 +67,8 @@ type RunKind = 'session' | 'roomTest';
 
 export async function openMonitorService(scope: MonitorDependencies): Promise<MonitorService> {
   const { storage, lifecycle, microphonePermission, notifier } = scope;
-  const [storedSettings, archive] = await Promise.all([
-    openPersistedStore(storage, {
+  const [settings, archive] = await Promise.all([
+    openOptimisticStore(storage, {
       key: 'monitorSettings',
       schema: monitorSettingsSchema,
       defaultState: DEFAULT_MONITOR_SETTINGS,
@@ -76,8 +77,6 @@ export async function openMonitorService(scope: MonitorDependencies): Promise<Mo
   ]);
   const dependencies = { ...scope, microphone: createMicrophoneController(scope.microphone) };
   const notifications = createMonitorNotifications(scope);
-  // A change applies even when it cannot be stored.
-  const settings = createStore(() => storedSettings.getState());
   const levels = createStore<RoomLevels>(() => []);
   const store = createStore<MonitorSnapshot>(() => ({
     current: null,
@@ -90,7 +89,7 @@ export async function openMonitorService(scope: MonitorDependencies): Promise<Mo
   const setScreenKeptOn = createWakeLockSetter(scope.wakeLock, (isWakeLockRefused) =>
     store.setState({ isWakeLockRefused }),
   );
-  let active: { run: MonitorRun; subscriptions: Unsubscribe[] } | null = null;
+  let active: { run: MonitorRun; disconnect: Unsubscribe } | null = null;
   // Every start and stop increments the id of its kind, which cancels a start that awaits a permission.
   const latestCommandIds: Record<RunKind, number> = { session: 0, roomTest: 0 };
 
@@ -104,19 +103,19 @@ export async function openMonitorService(scope: MonitorDependencies): Promise<Mo
     stopRun();
     const publishState = kind === 'session' ? publishSession : publishRoomTest;
     const run = startMonitorRun(scope, settings.getState());
-    const subscriptions = [
+    const disconnect = combineCleanups([
       connectPlayback(run, dependencies),
       connectMicrophone(run, dependencies, { levels, answersCries: kind === 'session' }),
       run.state.subscribe(publishState),
-    ];
-    active = { run, subscriptions };
+    ]);
+    active = { run, disconnect };
     publishState(run.state.getState());
   }
 
   function stopRun(): void {
     latestCommandIds.roomTest++;
     active?.run.dispatch({ type: 'stop' });
-    active?.subscriptions.forEach((unsubscribe) => unsubscribe());
+    active?.disconnect();
     active = null;
   }
 
@@ -166,8 +165,7 @@ export async function openMonitorService(scope: MonitorDependencies): Promise<Mo
     clearHistory: archive.clearHistory,
     dismissSummary: () => store.setState({ summary: null }),
     updateSettings(changes) {
-      settings.setState(changes);
-      runInBackground('store the monitor settings', storedSettings.update(settings.getState));
+      settings.applyChanges(changes);
       if (store.getState().roomTest) startRun('roomTest');
     },
     async startSession() {

@@ -1,5 +1,3 @@
-import { createStore } from 'zustand/vanilla';
-
 import {
   DEFAULT_PLAYER_SETTINGS,
   type PlayerSettings,
@@ -7,14 +5,14 @@ import {
 } from '../../domain/sounds/playerSettings';
 import type { Sound } from '../../domain/sounds/sound';
 import { MINUTE_MS } from '../../domain/time/units';
-import { runInBackground } from '../background';
 import type { AccountScope } from '../scope';
 import type { Service } from '../service';
-import { openPersistedStore } from '../storage/persistedStore';
 import type { ReadonlyStore } from '../store';
 import type { PlayResult } from './playbackState';
 import { createPlayer, type PlayerControls } from './player';
 import type { SoundLibrary, SoundLibraryState } from './soundLibrary';
+import { openOptimisticStore } from '../storage/optimisticStore';
+import { combineCleanups } from '../subscriptions';
 
 /** The app's only player. The Sounds screen, the Recorder, the monitor and bedtime share it. */
 export interface PlaybackService extends Service, PlayerControls {
@@ -40,26 +38,19 @@ export async function openPlaybackService(
   dependencies: PlaybackDependencies,
 ): Promise<PlaybackService> {
   const { storage, clock, lifecycle, soundLibrary } = dependencies;
-  const storedSettings = await openPersistedStore(storage, {
+  const settings = await openOptimisticStore(storage, {
     key: 'player',
     schema: playerSettingsSchema,
     defaultState: DEFAULT_PLAYER_SETTINGS,
   });
-  // Changes apply before they are stored: the volume must go down even when the disk is full.
-  const settings = createStore(() => storedSettings.getState());
   const { setDeadline, refresh, dispose, ...controls } = createPlayer({
     ...dependencies,
     getVolume: () => settings.getState().volume,
   });
-  const subscriptions = [
+  const unsubscribe = combineCleanups([
     lifecycle.subscribe(refresh),
     soundLibrary.state.subscribe(stopRemovedSound),
-  ];
-
-  function updateSettings(changes: Partial<PlayerSettings>): void {
-    settings.setState(changes);
-    runInBackground('store the player settings', storedSettings.update(settings.getState));
-  }
+  ]);
 
   function getTimerDeadline(): number | null {
     const { timerMin } = settings.getState();
@@ -76,7 +67,7 @@ export async function openPlaybackService(
     ...controls,
     settings,
     playWithTimer(sound) {
-      updateSettings({ soundId: sound.id });
+      settings.applyChanges({ soundId: sound.id });
       return controls.play({ sound, owner: 'sounds', endsAt: getTimerDeadline() });
     },
     async resume() {
@@ -84,17 +75,17 @@ export async function openPlaybackService(
       if (current?.status === 'paused') await controls.play(current);
     },
     setVolume(volume) {
-      updateSettings({ volume });
+      settings.applyChanges({ volume });
       refresh();
     },
     setTimer(timerMin) {
-      updateSettings({ timerMin });
+      settings.applyChanges({ timerMin });
       if (controls.state.getState().current?.owner === 'sounds') setDeadline(getTimerDeadline());
     },
     // No sound loads before the first `play`.
     start: () => undefined,
     dispose() {
-      subscriptions.forEach((unsubscribe) => unsubscribe());
+      unsubscribe();
       dispose();
     },
   };

@@ -12,7 +12,7 @@ import type { BabiesService } from '../babies/babiesService';
 import type { OpenBaby } from '../babies/openBaby';
 import type { AccountScope } from '../scope';
 import type { ReadonlyStore } from '../store';
-import { combineCleanups, subscribeToAll } from '../sync/subscriptions';
+import { combineCleanups, subscribeToAll } from '../subscriptions';
 import { createReminderScheduler, type ReminderScheduler } from './reminderScheduler';
 import { startSettingsMirror } from './settingsMirror';
 import type { SettingsStore } from './settingsStore';

@@ -12,7 +12,7 @@ import type { Unsubscribe } from '../../ports/subscription';
 import { runInBackground } from '../background';
 import type { Service } from '../service';
 import type { ReadonlyStore } from '../store';
-import { combineCleanups } from '../sync/subscriptions';
+import { combineCleanups } from '../subscriptions';
 import { type ReminderDependencies, startBabyReminders } from './babyReminders';
 import { startPushRegistration } from './pushRegistration';
 import type { ReminderScheduler } from './reminderScheduler';

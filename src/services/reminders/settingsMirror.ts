@@ -6,11 +6,11 @@ import { MINUTE_MS } from '../../domain/time/units';
 import type { Clock } from '../../ports/clock';
 import type { ReminderServer, ServerSettings } from '../../ports/reminderServer';
 import type { Unsubscribe } from '../../ports/subscription';
-import { keepSubscribed } from '../account/keepSubscribed';
+import { keepSubscribed } from '../keepSubscribed';
 import { runInBackground } from '../background';
 import { createSerialQueue } from '../serialQueue';
 import type { ReadonlyStore } from '../store';
-import { combineCleanups, subscribeToAll } from '../sync/subscriptions';
+import { combineCleanups, subscribeToAll } from '../subscriptions';
 import type { SettingsStore } from './settingsStore';
 
 const RETRY_DELAY_MS = MINUTE_MS;

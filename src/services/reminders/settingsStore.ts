@@ -6,7 +6,7 @@ import {
 import { createRecordSchema } from '../../domain/validation/baseSchemas';
 import type { DocumentStorage } from '../storage/documentStorage';
 import { openPersistedStore } from '../storage/persistedStore';
-import type { Subscribable } from '../sync/subscriptions';
+import type { Subscribable } from '../subscriptions';
 
 /** This device's copy of the user's reminder settings, by baby. */
 export interface SettingsStore extends Subscribable {

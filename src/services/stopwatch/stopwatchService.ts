@@ -21,6 +21,7 @@ import type { ReadonlyStore } from '../store';
 import type { EventLog } from '../sync/eventLog';
 import { mirrorInNotification, type NotificationDependencies } from './stopwatchNotification';
 import { openStopwatchStore } from './stopwatchStore';
+import { combineCleanups } from '../subscriptions';
 
 export interface TimingOptions {
   /** Defaults to now. */
@@ -68,7 +69,7 @@ export async function openStopwatchService(
   const { clock, createId, eventLog } = dependencies;
   const store = await openStopwatchStore(dependencies);
   const enqueueFinish = createSerialQueue();
-  let subscriptions: Unsubscribe[] = [];
+  let unsubscribe: Unsubscribe | undefined;
 
   function clearStopwatch({ eventId }: Stopwatch): Promise<void> {
     return store.update((current) => (current?.eventId === eventId ? null : current));
@@ -131,8 +132,11 @@ export async function openStopwatchService(
     saveTiming,
     finishTiming: () => enqueueFinish(finishTiming),
     start() {
-      subscriptions = [store.watchClock(), mirrorInNotification(store, dependencies)];
+      unsubscribe = combineCleanups([
+        store.watchClock(),
+        mirrorInNotification(store, dependencies),
+      ]);
     },
-    dispose: () => subscriptions.forEach((unsubscribe) => unsubscribe()),
+    dispose: () => unsubscribe?.(),
   };
 }

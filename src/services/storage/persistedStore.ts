@@ -13,7 +13,7 @@ export interface PersistedStore<State> extends ReadonlyStore<State> {
   update(getNextState: (current: State) => State): Promise<void>;
 }
 
-interface PersistedStoreOptions<State> {
+export interface PersistedStoreOptions<State> {
   key: string;
   schema: v.GenericSchema<unknown, State>;
   defaultState: State;

@@ -10,7 +10,7 @@ import type { Unsubscribe } from '../../ports/subscription';
 import { type ChangeTracker, createChangeTracker } from './changeTracker';
 import type { Replica } from './replica';
 import { startRetryLoop } from './retryLoop';
-import { combineCleanups } from './subscriptions';
+import { combineCleanups } from '../subscriptions';
 import { PAGE_SIZE } from './syncContext';
 
 /**

@@ -16,7 +16,7 @@ import type { Unsubscribe } from '../../ports/subscription';
 import { runInBackground } from '../background';
 import type { Replica } from './replica';
 import { startRetryLoop } from './retryLoop';
-import { combineCleanups } from './subscriptions';
+import { combineCleanups } from '../subscriptions';
 import { PAGE_SIZE } from './syncContext';
 
 /** A window up to this size is read again; a larger one is first compared by its digest. */

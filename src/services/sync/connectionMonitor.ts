@@ -5,7 +5,7 @@ import type { Unsubscribe } from '../../ports/subscription';
 import { runInBackground } from '../background';
 import type { ReadonlyStore } from '../store';
 import type { SyncStatus } from './eventLog';
-import { combineCleanups } from './subscriptions';
+import { combineCleanups } from '../subscriptions';
 import type { SyncContext } from './syncContext';
 
 /** Each reset causes a short interruption, which is not worth showing. */

@@ -4,9 +4,10 @@ import type { TimeInterval } from '../../domain/time/interval';
 import type { Unsubscribe } from '../../ports/subscription';
 import type { Service } from '../service';
 import type { ReadonlyStore } from '../store';
+import { RHYTHM_HISTORY_DAYS } from '../../domain/estimates/rhythmHistory';
 
-/** How far back `recentEvents` reaches. */
-export const RECENT_DAY_COUNT = 22;
+/** The span of `recentEvents`: today and the days that the estimates read. */
+export const RECENT_DAY_COUNT = RHYTHM_HISTORY_DAYS + 1;
 
 export interface RefusedEdit {
   event: CareEvent;

@@ -9,7 +9,7 @@ import { hasRecentCoverage } from './backfill';
 import { loadNextPart } from './ranges';
 import type { Replica } from './replica';
 import { startRetryLoop } from './retryLoop';
-import { combineCleanups, subscribeToAll } from './subscriptions';
+import { combineCleanups, subscribeToAll } from '../subscriptions';
 
 const CONFIRMATION_TIMEOUT_MS = 8 * SECOND_MS;
 const EXPORT_PAGE_SIZE = 500;

@@ -15,7 +15,7 @@ import { confirmUpToDate, fetchAllEvents } from './freshness';
 import { importEvents, startImportSender } from './imports';
 import { createRangeQuery } from './ranges';
 import { openReplica, type Replica } from './replica';
-import { combineCleanups, subscribeToAll } from './subscriptions';
+import { combineCleanups, subscribeToAll } from '../subscriptions';
 import type { SyncContext } from './syncContext';
 
 /** Read from disk after start-up: 30 days of statistics, and the events that reach into them. */

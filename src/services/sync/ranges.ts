@@ -7,7 +7,7 @@ import type { TimeInterval } from '../../domain/time/interval';
 import type { EventRange, RangeQuery } from './eventLog';
 import type { Replica } from './replica';
 import { startRetryLoop } from './retryLoop';
-import { combineCleanups, subscribeToAll } from './subscriptions';
+import { combineCleanups, subscribeToAll } from '../subscriptions';
 import { PAGE_SIZE } from './syncContext';
 
 /** Downloads the newest part of `gap`: about one page, so that an abandoned range stops soon. */

@@ -2,7 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '../../domain/time/units';
 import type { Clock } from '../../ports/clock';
 import type { Unsubscribe } from '../../ports/subscription';
 import type { ConnectionMonitor } from './connectionMonitor';
-import { combineCleanups, type Subscribable, subscribeToAll } from './subscriptions';
+import { combineCleanups, type Subscribable, subscribeToAll } from '../subscriptions';
 
 const INITIAL_DELAY_MS = SECOND_MS;
 const MAX_DELAY_MS = MINUTE_MS;

@@ -5,12 +5,13 @@ import { getSum } from '../../../src/domain/math/statistics';
 import { BUILTIN_SOUNDS } from '../../../src/domain/sounds/builtinSounds';
 import { readWav } from '../../audio/wav';
 import { createHighpass } from '../dsp/filters';
-import { convertDbToGain, getMeanSquare, processEvent, SAMPLE_RATE } from '../dsp/loop';
+import { getMeanSquare, processEvent, SAMPLE_RATE } from '../dsp/loop';
 import { measureLoudness } from '../dsp/loudness';
 import { scheduleNotes, type TimedNote } from '../music/phrasing';
 import { LULLABIES } from '../renderSound';
 import { getSoundPath } from '../soundPath';
 import { findPitches } from './pitchAnalysis';
+import { convertDbToGain } from '../../../src/domain/math/decibels';
 
 const BLOCK_LENGTH = 0.02 * SAMPLE_RATE;
 const PITCH_TOLERANCE_SEMITONES = 0.1;

@@ -1,5 +1,6 @@
-import { applyGain, convertDbToGain, SAMPLE_RATE, type Curve } from './loop';
+import { applyGain, SAMPLE_RATE, type Curve } from './loop';
 import { sampleUniform, type Random } from './noise';
+import { convertDbToGain } from '../../../src/domain/math/decibels';
 
 type Keyframe = readonly [timeSec: number, value: number];
 

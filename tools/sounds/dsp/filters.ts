@@ -1,4 +1,5 @@
-import { convertDbToGain, createSilence, SAMPLE_RATE, type Curve, type Processor } from './loop';
+import { createSilence, SAMPLE_RATE, type Curve, type Processor } from './loop';
+import { convertDbToGain } from '../../../src/domain/math/decibels';
 
 /** A fixed or swept frequency, in Hz. */
 type Frequency = number | Curve;

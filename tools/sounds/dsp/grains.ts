@@ -1,5 +1,6 @@
-import { addEvent, convertDbToGain, createSilence } from './loop';
+import { addEvent, createSilence } from './loop';
 import type { Random } from './noise';
+import { convertDbToGain } from '../../../src/domain/math/decibels';
 
 interface GrainOptions {
   grainsPerSec: number;

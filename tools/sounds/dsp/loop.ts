@@ -1,3 +1,5 @@
+import { convertDbToGain } from '../../../src/domain/math/decibels';
+
 /**
  * Every buffer is treated as circular: events wrap past the end, and filters start in the state
  * that the end of the buffer leaves them in. The seam therefore needs no crossfade.
@@ -18,9 +20,7 @@ interface Layer {
   levelDb: number;
 }
 
-export function convertDbToGain(levelDb: number): number {
-  return 10 ** (levelDb / 20);
-}
+export { convertDbToGain };
 
 export function createSilence(durationSec: number): Float32Array {
   return new Float32Array(Math.round(durationSec * SAMPLE_RATE));

@@ -1,6 +1,7 @@
 import { getMean } from '../../../src/domain/math/statistics';
 import { createHighpass, createHighShelf } from './filters';
-import { applyGain, convertDbToGain, getMeanSquare, processEvent, SAMPLE_RATE } from './loop';
+import { applyGain, getMeanSquare, processEvent, SAMPLE_RATE } from './loop';
+import { convertDbToGain } from '../../../src/domain/math/decibels';
 
 const BLOCK_LENGTH = 0.4 * SAMPLE_RATE;
 const HOP_LENGTH = BLOCK_LENGTH / 4;

@@ -1,6 +1,7 @@
 import { getSum } from '../../../src/domain/math/statistics';
 import { createAllpass, createHighpass, createHighShelf } from './filters';
-import { convertDbToGain, mixLayers, processLoop, SAMPLE_RATE, type Processor } from './loop';
+import { mixLayers, processLoop, SAMPLE_RATE, type Processor } from './loop';
+import { convertDbToGain } from '../../../src/domain/math/decibels';
 
 export interface Room {
   /** Time for the reverberation to fall by 60 dB; half of that above DAMPING_CORNER_HZ. */

@@ -1,9 +1,10 @@
-import { addEvent, convertDbToGain, createSilence } from '../dsp/loop';
+import { addEvent, createSilence } from '../dsp/loop';
 import { sampleUniform, type Random } from '../dsp/noise';
 import { applyReverb, type Room } from '../dsp/reverb';
 import { renderNote, type Instrument } from './instruments';
 import { convertMidiToHz } from './notation';
 import { scheduleNotes, type Arrangement } from './phrasing';
+import { convertDbToGain } from '../../../src/domain/math/decibels';
 
 export interface Lullaby extends Arrangement {
   instrument: Instrument;

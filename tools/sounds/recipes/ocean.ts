@@ -4,7 +4,6 @@ import { renderGrains } from '../dsp/grains';
 import {
   addEvent,
   applyGain,
-  convertDbToGain,
   createSilence,
   mixLayers,
   processEvent,
@@ -12,6 +11,7 @@ import {
 } from '../dsp/loop';
 import { renderPinkNoise, sampleLogUniform, sampleUniform, type Random } from '../dsp/noise';
 import { renderBubble, renderNoiseBurst } from '../dsp/oscillators';
+import { convertDbToGain } from '../../../src/domain/math/decibels';
 
 /** Times are measured from the start of the wave's swell. */
 interface Wave {

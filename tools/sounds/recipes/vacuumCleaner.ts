@@ -1,9 +1,10 @@
 import { applyFluctuation, createDrift } from '../dsp/curves';
 import { createComb, createHighpass, createLowpass, createResonance } from '../dsp/filters';
-import { applyGain, convertDbToGain, mixLayers, processLoop, type Curve } from '../dsp/loop';
+import { applyGain, mixLayers, processLoop, type Curve } from '../dsp/loop';
 import { renderPinkNoise, type Random } from '../dsp/noise';
 import { renderHarmonicTone } from '../dsp/oscillators';
 import { applyReverb } from '../dsp/reverb';
+import { convertDbToGain } from '../../../src/domain/math/decibels';
 
 /** 14,100 revolutions a minute. */
 const SHAFT_HZ = 235;

@@ -3,10 +3,11 @@ import * as v from 'valibot';
 
 import { BREAST_SIDES, createEventContent } from '../../events/careEvent';
 import { EVENT_KINDS } from '../../events/eventKinds';
-import { eventContentSchema } from '../../events/eventSchema';
+import { careEventSchema } from '../../events/eventSchema';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../time/units';
 import { needsDurationConfirmation } from '../timeRules';
 import { buildContext, NOW, submitForm } from './submitForm';
+import { buildEvent } from '../../../../test/support/buildEvent';
 
 describe('times', () => {
   test.each([-MINUTE_MS, 0])('refuses an end %i ms after the start', (offsetMs) => {
@@ -193,7 +194,7 @@ test('whatever the form accepts can be stored', () => {
     fc.property(fc.constantFrom(...EVENT_KINDS), changes, units, (kind, values, options) => {
       const { content } = submitForm(kind, values, options);
       fc.pre(content !== undefined);
-      expect(v.safeParse(eventContentSchema, content).issues).toBeUndefined();
+      expect(v.safeParse(careEventSchema, buildEvent(content)).issues).toBeUndefined();
     }),
     { seed: 1, numRuns: 200 },
   );

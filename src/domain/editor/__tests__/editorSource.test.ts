@@ -1,8 +1,5 @@
-import * as v from 'valibot';
-
 import { buildEvent } from '../../../../test/support/buildEvent';
 import type { CareEvent } from '../../events/careEvent';
-import { eventContentSchema } from '../../events/eventSchema';
 import { createStopwatch, type Stopwatch } from '../../stopwatch/stopwatch';
 import { shiftDay, toDayKey } from '../../time/calendarDay';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../time/units';
@@ -11,6 +8,7 @@ import type { NewEventRequest } from '../likelyContent';
 import { findPossibleDuplicate } from '../possibleDuplicate';
 import { listRecentNotes } from '../recentNotes';
 import { NOW } from './submitForm';
+import { createEventContent } from '../../events/careEvent';
 
 const TODAY = toDayKey(NOW);
 const YESTERDAY = shiftDay(TODAY, -1);
@@ -98,7 +96,7 @@ describe('the stopwatch', () => {
 
 test('the source of a saved event holds content that Undo can store', () => {
   const { content } = createSavedEventSource(buildEvent({ type: 'bath', startAt: NOW }));
-  expect(v.safeParse(eventContentSchema, content).issues).toBeUndefined();
+  expect(content).toEqual(createEventContent({ type: 'bath', startAt: NOW }));
 });
 
 describe('possible duplicates', () => {

@@ -12,10 +12,11 @@ import {
   readIds,
   readResults,
 } from '../../../../test/support/importFixtures';
-import { eventContentSchema } from '../../events/eventSchema';
+import { careEventSchema } from '../../events/eventSchema';
 import { idSchema } from '../../server/id';
 import { previewFiles } from '../importPreview';
 import { parseImportTable } from '../importTable';
+import { buildEvent } from '../../../../test/support/buildEvent';
 
 const BATH_ROW = 'Bath,2021-03-18 09:00,,,,,,';
 const BOTTLE_PREFIX = 'Feed,2021-03-18 10:00,,,Formula,Bottle,';
@@ -112,7 +113,7 @@ test('any damaged row is either a storable record or a skipped row', () => {
       expect(records.length + skippedRows.length).toBe(filledRows.length);
       for (const { id, content } of records) {
         expect(v.safeParse(idSchema, id).issues).toBeUndefined();
-        expect(v.safeParse(eventContentSchema, content).issues).toBeUndefined();
+        expect(v.safeParse(careEventSchema, buildEvent(content)).issues).toBeUndefined();
       }
     }),
     { seed: 1, numRuns: 1000 },

@@ -7,6 +7,7 @@ import { cleanCellText, findByKeyword, toSentenceCase } from '../cellText';
 import { isAmountInRange, isMedicationTooLong } from '../contentLimits';
 import type { DraftBody, MilkType } from '../importFormat';
 import { normalizeQuantityText } from '../quantities';
+import { toSingleLine } from '../../text/singleLine';
 
 const MILK_TYPES_BY_KEYWORD: Record<string, MilkType> = {
   formula: 'formula',
@@ -63,7 +64,7 @@ export function createDiaperBody(status: string, details: readonly string[]): Dr
 }
 
 export function createMedicationBody(name: string, doseText: string): DraftBody {
-  const medicineName = cleanCellText(name).replace(/\s+/g, ' ');
+  const medicineName = toSingleLine(cleanCellText(name));
   const dose = normalizeQuantityText(doseText);
   if (isMedicationTooLong(medicineName, dose)) {
     return {

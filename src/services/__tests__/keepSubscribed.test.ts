@@ -1,5 +1,5 @@
-import { createFakeClock } from '../../../../test/support/fakeDevice';
-import type { ServerObserver } from '../../../ports/serverObserver';
+import { createFakeClock } from '../../../test/support/fakeDevice';
+import type { ServerObserver } from '../../ports/serverObserver';
 import { keepSubscribed } from '../keepSubscribed';
 
 function subscribeToFailingSource() {

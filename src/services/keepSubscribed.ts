@@ -1,7 +1,7 @@
-import { MINUTE_MS, SECOND_MS } from '../../domain/time/units';
-import type { Clock } from '../../ports/clock';
-import type { ServerObserver } from '../../ports/serverObserver';
-import type { Unsubscribe } from '../../ports/subscription';
+import { MINUTE_MS, SECOND_MS } from '../domain/time/units';
+import type { Clock } from '../ports/clock';
+import type { ServerObserver } from '../ports/serverObserver';
+import type { Unsubscribe } from '../ports/subscription';
 
 const INITIAL_RETRY_DELAY_MS = 3 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = MINUTE_MS;

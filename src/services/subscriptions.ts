@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../../ports/subscription';
+import type { Unsubscribe } from '../ports/subscription';
 
 export interface Subscribable {
   subscribe(listener: () => void): Unsubscribe;
