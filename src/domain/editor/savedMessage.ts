@@ -13,7 +13,8 @@ export function formatMainValue(content: EventContent, unit: VolumeUnit): string
 }
 
 export function formatSavedMessage(content: EventContent, unit: VolumeUnit): string {
-  const label = EVENT_KIND_LABELS[getEventKind(content)];
+  const label =
+    content.type === 'doctor' ? 'Doctor’s visit' : EVENT_KIND_LABELS[getEventKind(content)];
   const mainValue = formatMainValue(content, unit);
   return mainValue === null ? `${label} saved` : `${label} saved · ${mainValue}`;
 }

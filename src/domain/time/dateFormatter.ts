@@ -8,6 +8,8 @@ export interface LocaleSettings {
   firstWeekday: number;
 }
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const DAY_STYLES = {
   weekday: { weekday: 'short' },
   short: { day: 'numeric', month: 'short' },
@@ -18,7 +20,7 @@ const DAY_STYLES = {
 
 export interface DateFormatter {
   locale: LocaleSettings;
-  /** "17:00" or "5:00 PM". */
+  /** "17:00" or "5:00 PM", with a no-break space. */
   formatTime: (instant: number) => string;
   formatDay: (day: DayKey, style: keyof typeof DAY_STYLES) => string;
   /** "Today", "Yesterday", "Tomorrow", "7 Jan", or with the year when it is not that of `now`. */
@@ -51,7 +53,7 @@ export function createDateFormatter(locale: LocaleSettings): DateFormatter {
       locale.uses24HourClock
         ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
         : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
-    );
+    ).replace(/\s/g, NO_BREAK_SPACE);
   }
 
   function formatDay(day: DayKey, style: keyof typeof DAY_STYLES): string {

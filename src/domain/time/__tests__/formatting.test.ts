@@ -52,3 +52,10 @@ test.each([
 test('a timer never shows a negative time', () => {
   expect(formatTimer(-5000)).toBe('00:00');
 });
+
+test('a 12-hour time has a no-break space before its day period', () => {
+  const locale = { languageTag: 'en-US', uses24HourClock: false, firstWeekday: 0 };
+  expect(createDateFormatter(locale).formatTime(Date.parse('2026-03-10T16:05'))).toBe(
+    '4:05\u00a0PM',
+  );
+});
