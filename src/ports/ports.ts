@@ -38,7 +38,7 @@ export interface DevicePorts {
   /** Returns a random UUID. */
   createId: () => string;
   getLocale: () => LocaleSettings;
-  /** Takes the storage from any other instance of the app, whose `onLost` is then called. */
+  /** Acquires the storage lock from any other instance of the app, whose `onLost` is then called. */
   acquireStorageLock: ((onLost: () => void) => Promise<void>) | null;
   /** Null where the app cannot open its own permission settings, as in a browser. */
   openSystemSettings: (() => Promise<void>) | null;

@@ -211,8 +211,8 @@ describe('a caller outside the family', () => {
   });
 
   test('who owns another baby learns nothing about the event', async () => {
-    const stranger = await server.createFamily();
-    const response = await sendEdit('update', await storeOwnerEvent(), stranger.ownerId);
+    const otherFamily = await server.createFamily();
+    const response = await sendEdit('update', await storeOwnerEvent(), otherFamily.ownerId);
     expect(response).toMatchObject({ outcome: 'not-member', event: null });
   });
 });

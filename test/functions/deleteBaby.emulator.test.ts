@@ -34,7 +34,7 @@ test('refuses a member', async () => {
   await expectRefusal(deleteBabyAs(memberId), 'not-owner');
 });
 
-test('refuses a stranger', async () => {
+test('refuses a non-member', async () => {
   await expectRefusal(deleteBabyAs(randomUUID()), 'not-owner');
 });
 

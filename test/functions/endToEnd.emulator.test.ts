@@ -84,15 +84,15 @@ beforeAll(async () => {
 afterAll(() => Promise.all(getApps().map(deleteApp)));
 
 test('a second account joins through the client SDK', async () => {
-  const guest = await createAccount();
+  const invitee = await createAccount();
   const { code } = await callFunction(owner.functions, 'createInvite', { babyId });
 
-  const { membership } = await callFunction(guest.functions, 'joinWithInvite', {
+  const { membership } = await callFunction(invitee.functions, 'joinWithInvite', {
     code,
     displayName: 'Alex',
   });
 
-  expect(membership).toMatchObject({ babyId, userId: guest.userId, role: 'member' });
+  expect(membership).toMatchObject({ babyId, userId: invitee.userId, role: 'member' });
 });
 
 test('a refusal reaches the client as a RefusalError with its reason', async () => {

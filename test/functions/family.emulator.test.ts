@@ -104,8 +104,8 @@ describe('removeMember', () => {
   });
 
   test('refuses the owner of another baby', async () => {
-    const stranger = await server.createFamily();
-    await expectRefusal(removeMember(stranger.ownerId, memberId), 'not-owner');
+    const otherFamily = await server.createFamily();
+    await expectRefusal(removeMember(otherFamily.ownerId, memberId), 'not-owner');
   });
 
   test('refuses to remove the owner', async () => {

@@ -101,7 +101,7 @@ const ACCESS_CASES: AccessCase[] = [
   {
     path: 'invites/ABC234',
     data: buildInviteDocument('ABC234', BABY_ID, 'owner'),
-    change: { usedBy: 'stranger' },
+    change: { usedBy: 'nonMember' },
     allowed: { get: ['owner'] },
   },
   buildSettingsCase('member', ['member']),
@@ -183,7 +183,7 @@ describe('membership reads', () => {
   });
 });
 
-test.each(['removed', 'stranger'])('no caller can create a membership for %s', async (userId) => {
+test.each(['removed', 'nonMember'])('no caller can create a membership for %s', async (userId) => {
   const membership = buildMembershipDocument(BABY_ID, userId, 'owner');
   const allowedCallers = await findAllowedCallers((client) =>
     setDoc(doc(client, 'memberships', membership.id), membership),

@@ -13,8 +13,8 @@ import { buildBabyDocument, buildMembershipDocument } from '../support/buildDocu
 import { buildEvent } from '../support/buildEvent';
 import { FIXTURE_CONTENT } from '../support/eventFixtures';
 
-/** Each name but `signedOut` is also a uid. `stranger` owns another baby. */
-export const CALLERS = ['owner', 'member', 'removed', 'stranger', 'signedOut'] as const;
+/** Each name but `signedOut` is also a uid. `nonMember` owns another baby. */
+export const CALLERS = ['owner', 'member', 'removed', 'nonMember', 'signedOut'] as const;
 export type Caller = (typeof CALLERS)[number];
 
 export const BABY_ID = 'baby';
@@ -66,8 +66,8 @@ export async function createRulesEnvironment(): Promise<RulesEnvironment> {
     'babies/baby': buildBabyDocument(BABY_ID, 'owner'),
     'memberships/baby_owner': buildMembershipDocument(BABY_ID, 'owner', 'owner'),
     'memberships/baby_member': buildMembershipDocument(BABY_ID, 'member', 'member'),
-    'babies/other': buildBabyDocument('other', 'stranger'),
-    'memberships/other_stranger': buildMembershipDocument('other', 'stranger', 'owner'),
+    'babies/other': buildBabyDocument('other', 'nonMember'),
+    'memberships/other_nonMember': buildMembershipDocument('other', 'nonMember', 'owner'),
   });
   return { getClient, seedDocuments, close: () => environment.cleanup() };
 }

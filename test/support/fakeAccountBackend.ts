@@ -130,7 +130,10 @@ export function createFakeAccountBackend(getTime: () => number = Date.now) {
     }
 
     /** `readValue` returns undefined where the rules would deny the read. */
-    function observe<Value>(observer: ServerObserver<Value>, readValue: () => Value | undefined) {
+    function observeValue<Value>(
+      observer: ServerObserver<Value>,
+      readValue: () => Value | undefined,
+    ) {
       let isActive = true;
       let lastJson: string | undefined;
       function deliverValue() {
@@ -195,7 +198,7 @@ export function createFakeAccountBackend(getTime: () => number = Date.now) {
 
     const createAccountServer = (userId: string): AccountServer => ({
       subscribeToAccount: (observer) =>
-        observe<AccountRecord>(observer, () => records.get(userId) ?? { status: 'missing' }),
+        observeValue<AccountRecord>(observer, () => records.get(userId) ?? { status: 'missing' }),
       createProfile: (displayName) =>
         sendRequest(() =>
           setRecord(userId, records.get(userId) ?? { status: 'active', displayName }),
@@ -206,13 +209,13 @@ export function createFakeAccountBackend(getTime: () => number = Date.now) {
     });
 
     const createFamilyServer = (userId: string): FamilyServer => ({
-      subscribeToBabyIds: (observer) => observe(observer, () => listBabyIds(userId)),
+      subscribeToBabyIds: (observer) => observeValue(observer, () => listBabyIds(userId)),
       subscribeToFamily: (babyId, observer) =>
-        observe(observer, () =>
+        observeValue(observer, () =>
           listBabyIds(userId).includes(babyId) ? families.get(babyId) : undefined,
         ),
       subscribeToInvite: (code, observer) =>
-        observe(observer, () => ({ isUnused: invites.get(code)?.isUsed === false })),
+        observeValue(observer, () => ({ isUnused: invites.get(code)?.isUsed === false })),
       createBaby: (babyId, profile, displayName) =>
         sendRequest(
           () => families.get(babyId) ?? addBaby(babyId, { id: userId, displayName }, profile),

@@ -18,7 +18,7 @@ export interface FakeServerOptions {
 
 const toEvents = (changes: EventChange[]) => changes.map(({ event }) => event);
 
-/** Firestore, its rules and `applyEdit` in memory. test/sync/serverContract.ts holds it to the real ones. */
+/** Firestore, its rules and `applyEdit` in memory. test/sync/serverContract.ts checks it against the emulator. */
 export function createFakeEventServer(clock: Clock, options: FakeServerOptions = {}) {
   const { getLatencyMs, maxPageSize = Infinity } = options;
   const database = createFakeDatabase(clock, maxPageSize);
@@ -32,7 +32,7 @@ export function createFakeEventServer(clock: Clock, options: FakeServerOptions =
     const session = { hasToken: true, readCount: 0 };
     const isAllowed = (babyId: string) => session.hasToken && database.isMember(babyId, userId);
 
-    function read(babyId: string, select: () => EventChange[], documentsPerRead = 1) {
+    function readChanges(babyId: string, select: () => EventChange[], documentsPerRead = 1) {
       return link.sendRequest(() => {
         if (!isAllowed(babyId)) throw new Error('permission-denied');
         const changes = select();
@@ -45,9 +45,9 @@ export function createFakeEventServer(clock: Clock, options: FakeServerOptions =
       babyId: string,
       isMatch: (change: EventChange) => boolean,
       documentsPerRead = 1,
-    ) => read(babyId, () => database.listChanges(babyId).filter(isMatch), documentsPerRead);
+    ) => readChanges(babyId, () => database.listChanges(babyId).filter(isMatch), documentsPerRead);
 
-    function write(edits: Edit[]) {
+    function commitEdits(edits: Edit[]) {
       return link.sendWrite(async () => {
         const syncedAt = database.createStamp();
         await waitForLatency();
@@ -103,12 +103,13 @@ export function createFakeEventServer(clock: Clock, options: FakeServerOptions =
     }
 
     const events: EventServer = {
-      writeEdit: (edit) => write([edit]),
-      createEvents: (created) => write(created.map((event) => ({ operation: 'create', event }))),
+      writeEdit: (edit) => commitEdits([edit]),
+      createEvents: (created) =>
+        commitEdits(created.map((event) => ({ operation: 'create', event }))),
       applyEdit: (edit) => link.sendRequest(() => applyEdit(edit)),
       watchChanges,
       fetchChanges: (request) =>
-        read(request.babyId, () =>
+        readChanges(request.babyId, () =>
           database
             .selectPage(request, ({ syncedAt }) => syncedAt, 1)
             .filter(({ syncedAt }) => syncedAt <= request.maxSyncedAt),
@@ -131,19 +132,19 @@ export function createFakeEventServer(clock: Clock, options: FakeServerOptions =
           after: { value: Number.MAX_SAFE_INTEGER, eventId: null },
           limit: 2,
         };
-        const changes = await read(babyId, () =>
+        const changes = await readChanges(babyId, () =>
           database.selectPage(request, ({ syncedAt }) => syncedAt, -1),
         );
         return changes.at(0)?.syncedAt ?? 0;
       },
       fetchHistory: (request) =>
-        read(request.babyId, () =>
+        readChanges(request.babyId, () =>
           database
             .selectPage(request, ({ event }) => event.startAt, -1)
             .filter(({ event }) => event.startAt >= request.minStartAt),
         ).then(toEvents),
       fetchOldestEvents: (request) =>
-        read(request.babyId, () =>
+        readChanges(request.babyId, () =>
           database.selectPage(request, ({ event }) => event.startAt, 1),
         ).then(toEvents),
       fetchGrowthEvents: (babyId) =>

@@ -39,10 +39,10 @@ async function createAccount() {
 let accounts: Awaited<ReturnType<typeof createAccount>>[];
 
 async function createFamily() {
-  const [owner, member, stranger] = accounts;
+  const [owner, member, nonMember] = accounts;
   const babyId = randomUUID();
   await seedBaby({ babyId, name: 'Mina', birthDate: '2025-01-01', members: [owner, member] });
-  return { babyId, owner, member, stranger };
+  return { babyId, owner, member, nonMember };
 }
 
 beforeAll(async () => {

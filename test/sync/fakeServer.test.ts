@@ -5,10 +5,10 @@ import { BABY_ID } from './support/testDevice';
 
 describeServerContract(async () => {
   const { database, connect } = createFakeEventServer({ ...createFakeClock(0), getTime: Date.now });
-  const [owner, member, stranger] = ['owner', 'member', 'stranger'].map((userId) => ({
+  const [owner, member, nonMember] = ['owner', 'member', 'nonMember'].map((userId) => ({
     userId,
     ...connect(userId),
   }));
-  database.removeMember(BABY_ID, stranger.userId);
-  return { babyId: BABY_ID, owner, member, stranger };
+  database.removeMember(BABY_ID, nonMember.userId);
+  return { babyId: BABY_ID, owner, member, nonMember };
 });

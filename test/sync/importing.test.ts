@@ -96,7 +96,7 @@ describe.each([
 ])('a second import from %s', (_, getDevice) => {
   const records = buildRecords(6);
 
-  async function importAgain() {
+  async function repeatImport() {
     const device = await getDevice();
     await importRecords(device, records);
     await device.reconnect();
@@ -107,25 +107,25 @@ describe.each([
   beforeEach(() => importRecords(mom, records.slice(0, 4)));
 
   test('adds only the new records', async () => {
-    const device = await importAgain();
+    const device = await repeatImport();
     expect(device.log.recentEvents.getState()).toEqual(mom.log.recentEvents.getState());
     expect(family.listServerEvents()).toHaveLength(6);
   });
 
   test('keeps a later edit', async () => {
     await mom.save(records[0].id, buildMemo('Edited'));
-    expect((await importAgain()).listNotes()).toContain('Edited');
+    expect((await repeatImport()).listNotes()).toContain('Edited');
   });
 
   test('does not revive a deleted record', async () => {
     await mom.delete(records[0].id);
-    expect((await importAgain()).listNotes()).toHaveLength(5);
+    expect((await repeatImport()).listNotes()).toHaveLength(5);
   });
 
   test('does not revive a purged record', async () => {
     await mom.delete(records[0].id);
     family.database.purgeEvent(BABY_ID, records[0].id);
-    expect((await importAgain()).listNotes()).toHaveLength(5);
+    expect((await repeatImport()).listNotes()).toHaveLength(5);
   });
 });
 

@@ -161,7 +161,7 @@ describe('a device that was away for 31 days', () => {
     await device.save('kept', buildMemo('Kept'));
   });
 
-  function purgeWhileAway(eventId: string) {
+  function purgeEventWhileOffline(eventId: string) {
     device.setLink('down');
     family.clock.setTime(NOW + 31 * DAY_MS);
     family.database.purgeEvent(BABY_ID, eventId);
@@ -171,7 +171,7 @@ describe('a device that was away for 31 days', () => {
 
   test.each(['closed', 'suspended'])('drops a purged record after being %s', async (state) => {
     await device.save('purged', buildMemo('Purged'));
-    purgeWhileAway('purged');
+    purgeEventWhileOffline('purged');
     if (state === 'closed') await device.restart();
     await device.reconnect();
     await device.restart();
@@ -179,7 +179,7 @@ describe('a device that was away for 31 days', () => {
   });
 
   test('keeps its copy until it is online', async () => {
-    purgeWhileAway('kept');
+    purgeEventWhileOffline('kept');
     await device.restart();
     expect(await listAllNotes()).toEqual(['Kept']);
   });
@@ -187,7 +187,7 @@ describe('a device that was away for 31 days', () => {
   test('keeps its queue', async () => {
     device.setLink('down');
     await device.save('queued', buildMemo('Queued'));
-    purgeWhileAway('other');
+    purgeEventWhileOffline('other');
     await device.reconnect();
     expect(await listAllNotes()).toEqual(['Kept', 'Queued']);
     expect(family.listServerEvents()).toHaveLength(2);
@@ -199,7 +199,7 @@ describe('a device that was away for 31 days', () => {
       if (operation === 'edit') await device.save('purged', buildMemo('Original'));
       device.setLink('send-only');
       await device.save('purged', buildMemo('Queued'));
-      purgeWhileAway('purged');
+      purgeEventWhileOffline('purged');
       await device.reconnect();
       expect(await listAllNotes()).toEqual(['Kept']);
       expect(device.getStatus().refusedEdits).toMatchObject([{ reason: 'gone' }]);

@@ -166,7 +166,7 @@ describe('conflicts', () => {
     ['creator last', () => [dad, mom]],
   ] as const;
 
-  async function editApart(makeEdits: () => Promise<void>, order: readonly TestDevice[]) {
+  async function editConcurrently(makeEdits: () => Promise<void>, order: readonly TestDevice[]) {
     order.forEach((device) => device.setLink('down'));
     await makeEdits();
     for (const device of order) await device.reconnect();
@@ -175,7 +175,7 @@ describe('conflicts', () => {
   }
 
   test.each(ORDERS)('tied edits have one winner, %s', async (_, getOrder) => {
-    const notes = await editApart(async () => {
+    const notes = await editConcurrently(async () => {
       await mom.save('a', buildMemo('Mom'));
       await dad.save('a', buildMemo('Dad'));
     }, getOrder());
@@ -183,7 +183,7 @@ describe('conflicts', () => {
   });
 
   test.each(ORDERS)('a later edit wins against a delete, %s', async (_, getOrder) => {
-    const notes = await editApart(async () => {
+    const notes = await editConcurrently(async () => {
       await dad.delete('a');
       await family.clock.advance(SECOND_MS);
       await mom.save('a', buildMemo('Edited'));
@@ -192,7 +192,7 @@ describe('conflicts', () => {
   });
 
   test.each(ORDERS)('a later delete wins against an edit, %s', async (_, getOrder) => {
-    const notes = await editApart(async () => {
+    const notes = await editConcurrently(async () => {
       await mom.save('a', buildMemo('Edited'));
       await family.clock.advance(SECOND_MS);
       await dad.delete('a');
@@ -287,7 +287,7 @@ describe('accounts', () => {
     expect(dad.log.findEvent('a')).toMatchObject({ note: 'Private', createdBy: 'mom' });
   });
 
-  test('a save that sign-out overtakes rejects instead of appearing to succeed', async () => {
+  test('a save that races with sign-out rejects instead of appearing to succeed', async () => {
     const save = mom.log.saveEvent('a', buildMemo('Late'));
     mom.log.dispose();
     await expect(save).rejects.toThrow('disposed');

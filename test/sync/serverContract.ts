@@ -23,7 +23,7 @@ export interface ContractFamily {
   babyId: string;
   owner: ContractAccount;
   member: ContractAccount;
-  stranger: ContractAccount;
+  nonMember: ContractAccount;
 }
 
 const FIRST: Cursor = { value: 0, eventId: null };
@@ -38,10 +38,10 @@ export function describeServerContract(createFamily: () => Promise<ContractFamil
   let babyId: string;
   let owner: ContractAccount;
   let member: ContractAccount;
-  let stranger: ContractAccount;
+  let nonMember: ContractAccount;
   let stopWatching = () => {};
 
-  beforeEach(async () => void ({ babyId, owner, member, stranger } = await createFamily()));
+  beforeEach(async () => void ({ babyId, owner, member, nonMember } = await createFamily()));
   afterEach(() => stopWatching());
 
   const buildOwnEvent = (id: string, fields: Partial<CareEvent> = {}) =>
@@ -167,7 +167,7 @@ export function describeServerContract(createFamily: () => Promise<ContractFamil
     });
 
     test('reports a missing membership', async () => {
-      expect(await stranger.events.applyEdit(reviseEvent(buildOwnEvent('a')))).toMatchObject({
+      expect(await nonMember.events.applyEdit(reviseEvent(buildOwnEvent('a')))).toMatchObject({
         outcome: 'not-member',
       });
     });
@@ -237,8 +237,8 @@ export function describeServerContract(createFamily: () => Promise<ContractFamil
       expect(listIds(await owner.events.fetchGrowthEvents(babyId))).toEqual(['a']);
     });
 
-    test('are refused to a stranger', async () => {
-      await expect(stranger.events.fetchGrowthEvents(babyId)).rejects.toThrow();
+    test('are refused to a non-member', async () => {
+      await expect(nonMember.events.fetchGrowthEvents(babyId)).rejects.toThrow();
     });
   });
 
@@ -283,8 +283,8 @@ export function describeServerContract(createFamily: () => Promise<ContractFamil
       expect(received.hasFailed).toBe(false);
     });
 
-    test('fails for a stranger', async () => {
-      const received = watchChanges(stranger);
+    test('fails for a non-member', async () => {
+      const received = watchChanges(nonMember);
       await waitUntil(() => received.hasFailed);
       expect(received.snapshotCount).toBe(0);
     });

@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { MAX_CLOCK_LEAD_MS } from '../../src/domain/events/eventVersion';
 import { createRandom } from '../../src/domain/math/random';
 import { ALL_TIME } from '../../src/domain/sync/chunks';
-import { canBeginLog, compareByStart } from '../../src/domain/sync/eventIndex';
+import { isFirstEventCandidate, compareByStart } from '../../src/domain/sync/eventIndex';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../src/domain/time/units';
 import { createCacheBudget } from '../../src/services/sync/cacheBudget';
 import { buildMemo, createTestFamily, NOW, type TestDevice } from './support/testDevice';
@@ -54,10 +54,10 @@ async function createSimulation(seed: number) {
     if (events.length === 0) return;
     const { id, opId } = pickItem(events.slice(-pickItem([2, 100])));
     void change(id).then(() => saved.replacedVersions.add(`${id}/${opId}`), ignoreDisposal);
-    noteClock(device, id);
+    recordClockSkew(device, id);
   }
 
-  function noteClock(device: TestDevice, eventId: string) {
+  function recordClockSkew(device: TestDevice, eventId: string) {
     if (device.settings.clockSkewMs > MAX_CLOCK_LEAD_MS) fastClockEventIds.add(eventId);
   }
 
@@ -67,7 +67,7 @@ async function createSimulation(seed: number) {
     void device.log
       .saveEvent(eventId, content)
       .then(() => saved.eventIds.add(eventId), ignoreDisposal);
-    noteClock(device, eventId);
+    recordClockSkew(device, eventId);
   }
 
   const editEvent = (device: TestDevice) =>
@@ -162,7 +162,7 @@ async function findViolations(seed: number) {
     const growthEvents = expected.filter(({ type }) => type === 'development');
     if (!isDeepStrictEqual(log.growthEvents.getState(), growthEvents))
       violations.push(`${label} has other growth records`);
-    if (log.firstEventAt.getState() !== (expected.find(canBeginLog)?.startAt ?? null))
+    if (log.firstEventAt.getState() !== (expected.find(isFirstEventCandidate)?.startAt ?? null))
       violations.push(`${label} has another first event`);
     const range = await device.loadRange(ALL_TIME, 20 * SECOND_MS);
     if (!isDeepStrictEqual(range, { events: expected, status: 'complete' }))

@@ -40,7 +40,7 @@ async function deleteAuthUser({ auth }: ServerContext, userId: string): Promise<
 
 /**
  * Removes the personal data of `userId`, whose deletion request must exist. Every step is
- * idempotent. The Auth user goes last, so that the user can still sign in to retry.
+ * idempotent. The Auth user is deleted last, so that the user can still sign in to retry.
  */
 export async function deleteAccount(context: ServerContext, userId: string): Promise<void> {
   const { database } = context;

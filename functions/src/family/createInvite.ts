@@ -9,7 +9,7 @@ import { assertCallerIsOwner, runCallerTransaction } from '../authorization';
 import type { CallContext } from '../context';
 import type { Database } from '../database';
 
-/** Each open code raises the odds of a guess, so a code beyond this count expires the oldest. */
+/** Each open code makes a successful guess more likely, so a code beyond this count expires the oldest. */
 const MAX_OPEN_INVITE_COUNT = 5;
 
 async function generateUniqueCode(database: Database, transaction: Transaction): Promise<string> {

@@ -30,7 +30,7 @@ async function releaseRecorder(recorder: AudioRecorder): Promise<void> {
   const outputFile = recorder.uri ? new File(recorder.uri) : null;
   recorder.release();
   if (outputFile?.exists) outputFile.delete();
-  // A failure here must not cost the take, and every playback sets the audio mode again.
+  // A failure here must not discard the take, and every playback sets the audio mode again.
   await Promise.allSettled([setAudioMode('playback'), deactivateKeepAwake(WAKE_LOCK_TAG)]);
 }
 

@@ -50,7 +50,7 @@ export function selectPage(
   ];
 }
 
-/** The SDK lays this client's pending writes over every result, even one from the server. */
+/** The SDK applies this client's pending writes to every result, even one from the server. */
 function listConfirmedDocuments({ docs }: QuerySnapshot): QueryDocumentSnapshot[] {
   return docs.filter(({ metadata }) => !metadata.hasPendingWrites);
 }

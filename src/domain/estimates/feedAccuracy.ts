@@ -4,7 +4,7 @@ import { isRegularGap } from './dailyPattern';
 import { estimateNextFeed, listFeedGaps, type FeedMethod } from './nextFeed';
 import { ACCURACY_DAYS, type RhythmHistory } from './rhythmHistory';
 
-const MINIMUM_COMPARISON_COUNT = 5;
+const MIN_COMPARISON_COUNT = 5;
 
 /**
  * Replays `method` at each feed of the last week, with only the feeds known then, and returns its
@@ -24,5 +24,5 @@ export function measureFeedError(
       const estimate = estimateNextFeed(method, { feeds, sleeps: [] }, gap.startAt);
       return estimate ? [Math.abs(estimate.expectedAt - gap.endAt)] : [];
     });
-  return errors.length < MINIMUM_COMPARISON_COUNT ? null : getMedian(errors);
+  return errors.length < MIN_COMPARISON_COUNT ? null : getMedian(errors);
 }

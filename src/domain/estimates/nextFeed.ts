@@ -5,7 +5,7 @@ import type { RhythmHistory } from './rhythmHistory';
 
 const RECENT_PERIOD_MS = 48 * HOUR_MS;
 const RECENT_FEED_LIMIT = 6;
-const MINIMUM_FEED_COUNT = 3;
+const MIN_FEED_COUNT = 3;
 
 export const FEED_METHODS = ['recentFeeds', 'dailyPattern'] as const;
 
@@ -29,7 +29,7 @@ export function estimateNextFeed(
   const recentFeeds = feeds
     .slice(-RECENT_FEED_LIMIT)
     .filter((startAt) => now - startAt <= RECENT_PERIOD_MS);
-  if (recentFeeds.length < MINIMUM_FEED_COUNT) return null;
+  if (recentFeeds.length < MIN_FEED_COUNT) return null;
 
   const lastFeedAt = recentFeeds[recentFeeds.length - 1];
   const recentGaps = listFeedGaps(recentFeeds);

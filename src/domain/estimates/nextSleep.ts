@@ -1,4 +1,4 @@
-import { estimateGapDuration, LONGEST_GAP_MS } from './dailyPattern';
+import { estimateGapDuration, MAX_GAP_MS } from './dailyPattern';
 import type { RhythmHistory } from './rhythmHistory';
 
 export interface SleepEstimate {
@@ -9,7 +9,7 @@ export interface SleepEstimate {
 /** Returns null with too little history, or when sleep has gone unlogged for over 12 hours. */
 export function estimateNextSleep({ sleeps }: RhythmHistory, now: number): SleepEstimate | null {
   const awakeSince = sleeps.at(-1)?.endAt;
-  if (awakeSince === undefined || now - awakeSince > LONGEST_GAP_MS) return null;
+  if (awakeSince === undefined || now - awakeSince > MAX_GAP_MS) return null;
 
   const wakeWindows = sleeps
     .slice(1)

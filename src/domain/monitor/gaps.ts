@@ -2,10 +2,10 @@ import { SECOND_MS } from '../time/units';
 import type { Gap, GapReason, MonitorSession } from './monitorSession';
 
 /** No cry fits into a shorter gap, so it is not listed. */
-const MINIMUM_GAP_MS = SECOND_MS;
+const MIN_GAP_MS = SECOND_MS;
 
 /** Bounds the size of a session whose microphone fails over and over. */
-export const MAXIMUM_GAP_COUNT = 50;
+export const MAX_GAP_COUNT = 50;
 
 export function getOpenGap(session: MonitorSession): Gap | null {
   const lastGap = session.gaps.at(-1);
@@ -17,7 +17,7 @@ export function closeGap(session: MonitorSession, endedAt: number): MonitorSessi
   if (!gap) return session;
   const earlierGaps = session.gaps.slice(0, -1);
   const durationMs = endedAt - gap.startedAt;
-  if (durationMs < MINIMUM_GAP_MS) return { ...session, gaps: earlierGaps };
+  if (durationMs < MIN_GAP_MS) return { ...session, gaps: earlierGaps };
   return {
     ...session,
     gaps: [...earlierGaps, { ...gap, endedAt }],
@@ -40,5 +40,5 @@ export function setGapReason(
   const closedSession = closeGap(session, changedAt);
   if (reason === null) return closedSession;
   const gaps = [...closedSession.gaps, { reason, startedAt: changedAt, endedAt: null }];
-  return { ...closedSession, gaps: gaps.slice(-MAXIMUM_GAP_COUNT) };
+  return { ...closedSession, gaps: gaps.slice(-MAX_GAP_COUNT) };
 }

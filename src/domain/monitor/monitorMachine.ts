@@ -17,8 +17,8 @@ export const INPUT_TIMEOUT_MS = { live: 2 * SECOND_MS, pending: 5 * SECOND_MS };
 /** Listening this long without a cry counts as "quiet afterwards". */
 export const QUIET_PERIOD_MS = MINUTE_MS;
 
-/** An app that was suspended right after a cry does not answer it later than this. */
-const MAXIMUM_LULLABY_DELAY_MS = MINUTE_MS;
+/** An app that was suspended right after a cry starts no lullaby after this delay. */
+const MAX_LULLABY_DELAY_MS = MINUTE_MS;
 
 export type MonitorAction =
   | { type: 'tick' }
@@ -141,8 +141,7 @@ function applyDeadlines(state: MonitorState, now: number): MonitorState {
   const deadline = getDeadline(state);
   if (now < deadline) return state;
   if (state.session.state === 'cooldown') return enterState(state, 'listening', deadline);
-  const isLullabyDue =
-    state.session.state === 'detected' && now - deadline < MAXIMUM_LULLABY_DELAY_MS;
+  const isLullabyDue = state.session.state === 'detected' && now - deadline < MAX_LULLABY_DELAY_MS;
   return isLullabyDue
     ? enterState(state, 'playing', now)
     : applyDeadlines(enterCooldown(state, deadline), now);
@@ -158,7 +157,7 @@ function applySignal(state: MonitorState, isCrying: boolean, now: number): Monit
 }
 
 function applyAction(state: MonitorState, action: MonitorAction, now: number): MonitorState {
-  const isAnsweringCry = state.session.state === 'detected' || state.session.state === 'playing';
+  const isHandlingCry = state.session.state === 'detected' || state.session.state === 'playing';
   switch (action.type) {
     case 'tick':
       return state;
@@ -167,7 +166,7 @@ function applyAction(state: MonitorState, action: MonitorAction, now: number): M
     case 'conditionsChanged':
       return { ...state, conditions: { ...state.conditions, ...action.changes } };
     case 'lullabyFailed':
-      return isAnsweringCry
+      return isHandlingCry
         ? enterCooldown(
             { ...state, session: updateLastCry(state.session, { hasPlaybackFailed: true }) },
             now,
@@ -175,7 +174,7 @@ function applyAction(state: MonitorState, action: MonitorAction, now: number): M
         : state;
     case 'lullabyEnded':
     case 'stop':
-      return isAnsweringCry ? enterCooldown(state, now) : state;
+      return isHandlingCry ? enterCooldown(state, now) : state;
   }
 }
 

@@ -7,7 +7,7 @@ export interface OwnSound {
   title: string;
   /** Null when it plays until it is stopped. */
   endsAt: number | null;
-  /** True when the monitor started it in answer to a cry. */
+  /** True when the monitor started it in response to a cry. */
   isLullaby: boolean;
   /** True while the system holds it silent, as during a call. */
   isInterrupted: boolean;
@@ -46,7 +46,7 @@ export type MonitorStatus =
 export const DETECTED_MS = 1.5 * SECOND_MS;
 export const COOLDOWN_MS = 2 * MINUTE_MS;
 
-/** After this time an interrupted sound is given up, so that the microphone can reopen. */
+/** After this time an interrupted sound is stopped, so that the microphone can reopen. */
 export const INTERRUPTION_TIMEOUT_MS = 20 * SECOND_MS;
 
 /**

@@ -18,7 +18,7 @@ export function isRefusalReason(value: unknown): value is RefusalReason {
   return Object.keys(REFUSAL_MESSAGES).some((reason) => reason === value);
 }
 
-/** The server received the request and rejected it; unlike a transport error, this is an answer. */
+/** The server received the request and rejected it; unlike a transport error, this is final. */
 export class RefusalError extends Error {
   readonly reason: RefusalReason;
 

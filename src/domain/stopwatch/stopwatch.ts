@@ -56,7 +56,7 @@ export function getCurrentSide(stopwatch: Stopwatch): NursingSide | null {
 }
 
 /**
- * Brings `stopwatch` up to `now`. A `now` before the last stored instant means that the clock was
+ * Advances `stopwatch` to `now`. A `now` before the last stored instant means that the clock was
  * set back: all instants then move back with it, which keeps the elapsed time.
  */
 export function advanceStopwatch(stopwatch: Stopwatch, now: number): Stopwatch {

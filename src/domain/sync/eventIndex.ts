@@ -11,7 +11,7 @@ export interface EventIndex {
   listStartingIn(interval: TimeInterval): CareEvent[];
   /** Lists the development records that are not deleted. */
   listGrowthEvents(): CareEvent[];
-  /** Returns the earliest event for which `canBeginLog` holds. */
+  /** Returns the earliest event for which `isFirstEventCandidate` holds. */
   findFirstEvent(): CareEvent | undefined;
 }
 
@@ -21,7 +21,7 @@ interface Chunk {
 }
 
 /** Development records are often backdated to the birth, so they do not show when logging began. */
-export function canBeginLog({ deleted, type }: CareEvent): boolean {
+export function isFirstEventCandidate({ deleted, type }: CareEvent): boolean {
   return !deleted && type !== 'development';
 }
 
@@ -92,7 +92,7 @@ export function createEventIndex(): EventIndex {
     listGrowthEvents: () => [...growthEvents].sort(compareByStart),
     findFirstEvent() {
       for (const chunkIndex of listChunkIndexes()) {
-        const event = listChunk(chunkIndex).find(canBeginLog);
+        const event = listChunk(chunkIndex).find(isFirstEventCandidate);
         if (event) return event;
       }
       return undefined;

@@ -11,7 +11,7 @@ import type { AccountScope } from '../scope';
 import type { Service } from '../service';
 import type { ReadonlyStore } from '../store';
 import type { DeviceAccounts } from './deviceAccounts';
-import { keepSubscribed } from '../keepSubscribed';
+import { subscribeWithRetry } from '../subscribeWithRetry';
 import type { SessionEnd, SessionState } from './session';
 
 export interface OpenAccount {
@@ -52,7 +52,7 @@ export function createAccountHost(
 
   function startAccount(account: OpenAccount): void {
     account.services.start();
-    account.unsubscribe = keepSubscribed<AccountRecord>(
+    account.unsubscribe = subscribeWithRetry<AccountRecord>(
       clock,
       (observer) => account.backend.account.subscribeToAccount(observer),
       (record) => onRecord(account, record),

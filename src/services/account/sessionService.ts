@@ -32,7 +32,7 @@ export async function openSessionService(
     return account;
   }
 
-  /** Skips `task` if `account` has closed by the time its turn comes. */
+  /** Skips `task` if `account` has closed before the task is dequeued. */
   function enqueueFor(account: OpenAccount, task: () => Promise<void>): Promise<void> {
     return enqueue(async () => {
       if (host.getAccount() === account) await task();

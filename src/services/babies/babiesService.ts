@@ -65,7 +65,7 @@ export async function openBabiesService(
   let isDisposed = false;
 
   /** Skips `task` after disposal, when the response to a request arrives late. */
-  function enqueue(task: () => Promise<void>): Promise<void> {
+  function enqueueUnlessDisposed(task: () => Promise<void>): Promise<void> {
     return serialQueue(async () => {
       if (!isDisposed) await task();
     });
@@ -108,7 +108,7 @@ export async function openBabiesService(
 
   async function addAndSelect(family: Family): Promise<Baby> {
     const { id } = family.baby;
-    await enqueue(async () => {
+    await enqueueUnlessDisposed(async () => {
       if (!confirmedBabyIds.includes(id)) unconfirmedBabyIds.add(id);
       if (!registry.findBaby(id)) await registry.saveFamily(family);
       registry.selectBaby(id);
@@ -118,7 +118,7 @@ export async function openBabiesService(
 
   /** Shows an accepted change at once, without waiting for its snapshot. */
   function patchFamily(babyId: string, getNextFamily: (family: Family) => Family): Promise<void> {
-    return enqueue(async () => {
+    return enqueueUnlessDisposed(async () => {
       const openBaby = registry.findBaby(babyId);
       if (openBaby) await registry.saveFamily(getNextFamily(openBaby));
     });
@@ -129,7 +129,7 @@ export async function openBabiesService(
     leavingBabyIds.add(babyId);
     try {
       await sendRequest();
-      await enqueue(async () => {
+      await enqueueUnlessDisposed(async () => {
         const openBaby = registry.findBaby(babyId);
         confirmedBabyIds = confirmedBabyIds.filter((id) => id !== babyId);
         if (openBaby) await registry.removeBaby(openBaby);
@@ -172,12 +172,12 @@ export async function openBabiesService(
         onBabyIds: (babyIds) =>
           runInBackground(
             'apply the memberships',
-            enqueue(() => applyBabyIds(babyIds)),
+            enqueueUnlessDisposed(() => applyBabyIds(babyIds)),
           ),
         onFamily: (family) =>
           runInBackground(
             'apply a family',
-            enqueue(() => applyFamily(family)),
+            enqueueUnlessDisposed(() => applyFamily(family)),
           ),
       });
     },

@@ -74,7 +74,7 @@ export async function openBabyRegistry(
     );
   }
 
-  function publish(
+  function publishBabies(
     babies: readonly OpenBaby[],
     preferredId: string | null = store.getState().activeBabyId,
   ): void {
@@ -83,7 +83,7 @@ export async function openBabyRegistry(
   }
 
   // The stored copy is a cache of the server's, so a failed write must not hide the new state.
-  function persist(): void {
+  function persistFamilies(): void {
     const { babies, activeBabyId } = store.getState();
     const families = babies.map(({ baby, members }) => ({ baby, members }));
     runInBackground(
@@ -94,12 +94,12 @@ export async function openBabyRegistry(
 
   async function addFamily(family: Family): Promise<void> {
     const added = await openFamily(family);
-    publish(
+    publishBabies(
       [...store.getState().babies, added].sort(
         (first, second) => first.baby.createdAt - second.baby.createdAt,
       ),
     );
-    persist();
+    persistFamilies();
     if (isStarted) added.services.start();
   }
 
@@ -108,10 +108,10 @@ export async function openBabyRegistry(
     const members = reuseIfEqual(existing.members, family.members);
     if (baby === existing.baby && members === existing.members) return;
     const updated = toOpenBaby({ baby, members }, existing.services);
-    publish(
+    publishBabies(
       store.getState().babies.map((openBaby) => (openBaby === existing ? updated : openBaby)),
     );
-    persist();
+    persistFamilies();
   }
 
   async function cancelNotifications(babyId: string): Promise<void> {
@@ -120,20 +120,21 @@ export async function openBabyRegistry(
   }
 
   const stored = await storage.read(STORAGE_KEY, storedFamiliesSchema);
-  if (stored) publish(await Promise.all(stored.families.map(openFamily)), stored.activeBabyId);
+  if (stored)
+    publishBabies(await Promise.all(stored.families.map(openFamily)), stored.activeBabyId);
 
   return {
     store,
     findBaby,
     markKnown() {
       if (store.getState().isKnown) return;
-      publish(store.getState().babies);
-      persist();
+      publishBabies(store.getState().babies);
+      persistFamilies();
     },
     selectBaby(babyId) {
       if (babyId === store.getState().activeBabyId || !findBaby(babyId)) return;
-      publish(store.getState().babies, babyId);
-      persist();
+      publishBabies(store.getState().babies, babyId);
+      persistFamilies();
     },
     async saveFamily(unorderedFamily) {
       // Parsing gives the key order of the stored copy, which `reuseIfEqual` depends on.
@@ -143,12 +144,12 @@ export async function openBabyRegistry(
       else await addFamily(family);
     },
     async removeBaby({ baby, services }) {
-      publish(store.getState().babies.filter((openBaby) => openBaby.baby.id !== baby.id));
+      publishBabies(store.getState().babies.filter((openBaby) => openBaby.baby.id !== baby.id));
       await services.dispose();
       await babyScopes.get(baby.id)?.destroy();
       await cancelNotifications(baby.id);
       // Stored last: after a kill the baby reopens, and the next snapshot repeats the removal.
-      persist();
+      persistFamilies();
     },
     async removeStoredDataExcept(babyIds) {
       for (const key of await babiesStorage.listKeys()) {

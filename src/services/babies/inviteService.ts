@@ -1,7 +1,7 @@
 import { type IssuedInvite, issuedInviteSchema } from '../../domain/family/family';
 import { createRecordSchema } from '../../domain/validation/baseSchemas';
 import type { Unsubscribe } from '../../ports/subscription';
-import { keepSubscribed } from '../keepSubscribed';
+import { subscribeWithRetry } from '../subscribeWithRetry';
 import { runInBackground } from '../background';
 import type { AccountScope } from '../scope';
 import { openPersistedStore } from '../storage/persistedStore';
@@ -41,7 +41,7 @@ export async function openInviteService({
       await store.update((invites) => ({ ...invites, [babyId]: invite }));
     },
     watchInvite: (code) =>
-      keepSubscribed<{ isUnused: boolean }>(
+      subscribeWithRetry<{ isUnused: boolean }>(
         clock,
         (observer) => backend.family.subscribeToInvite(code, observer),
         ({ isUnused }) => {

@@ -1,6 +1,6 @@
 import type { Family } from '../../domain/family/family';
 import type { Unsubscribe } from '../../ports/subscription';
-import { keepSubscribed } from '../keepSubscribed';
+import { subscribeWithRetry } from '../subscribeWithRetry';
 import type { AccountScope } from '../scope';
 
 interface FamilyListeners {
@@ -26,7 +26,7 @@ export function watchFamilies(
       if (familySubscriptions.has(babyId)) continue;
       familySubscriptions.set(
         babyId,
-        keepSubscribed(
+        subscribeWithRetry(
           clock,
           (observer) => backend.family.subscribeToFamily(babyId, observer),
           onFamily,
@@ -35,7 +35,7 @@ export function watchFamilies(
     }
   }
 
-  const unsubscribeFromIds = keepSubscribed(
+  const unsubscribeFromIds = subscribeWithRetry(
     clock,
     (observer) => backend.family.subscribeToBabyIds(observer),
     handleBabyIds,

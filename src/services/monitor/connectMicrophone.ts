@@ -17,15 +17,15 @@ export type MicrophoneDependencies = Pick<AccountScope, 'microphone' | 'micropho
 
 interface MicrophoneOptions {
   levels: StoreApi<RoomLevels>;
-  /** False in the room test, which shows a cry without answering it. */
-  answersCries: boolean;
+  /** False in the room test, which reports a cry but starts no lullaby. */
+  isTriggerEnabled: boolean;
 }
 
 /** Keeps the microphone open while `run` needs it, restarts it when it fails, and analyses its input. */
 export function connectMicrophone(
   run: MonitorRun,
   { microphone, microphonePermission }: MicrophoneDependencies,
-  { levels, answersCries }: MicrophoneOptions,
+  { levels, isTriggerEnabled }: MicrophoneOptions,
 ): Unsubscribe {
   const { sensitivity, isRecogniserOn } = run.state.getState().session;
   const detector = createCryDetector({ sensitivity, useRecogniser: isRecogniserOn });
@@ -43,7 +43,7 @@ export function connectMicrophone(
     const frames = detector.processSamples(samples, sampleRate);
     if (frames.every((frame) => frame.isDigitalSilence)) return;
     levels.setState(appendFrames(levels.getState(), frames), true);
-    const isCrying = answersCries && frames.some((frame) => frame.verdict === 'crying');
+    const isCrying = isTriggerEnabled && frames.some((frame) => frame.verdict === 'crying');
     run.dispatch({ type: 'signal', isCrying });
   }
 
@@ -64,7 +64,7 @@ export function connectMicrophone(
     levels.setState([], true);
   }
 
-  function reconcile(): void {
+  function reconcileMicrophone(): void {
     const state = run.state.getState();
     const { session, conditions, input } = state;
     if (needsMicrophone(state) !== isOpen) setOpen(!isOpen);
@@ -81,6 +81,6 @@ export function connectMicrophone(
     }
   }
 
-  reconcile();
-  return run.state.subscribe(reconcile);
+  reconcileMicrophone();
+  return run.state.subscribe(reconcileMicrophone);
 }

@@ -47,7 +47,7 @@ export function connectPlayback(
     });
   }
 
-  /** A silent sound would keep the microphone closed for nothing. */
+  /** A paused playback would keep the microphone closed although nothing is audible. */
   function stopInterruptedSound(): void {
     if (playback.state.getState().current?.status === 'paused') void playback.stop();
   }

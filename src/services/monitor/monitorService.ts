@@ -26,7 +26,7 @@ import { combineCleanups } from '../subscriptions';
 export interface MonitorSnapshot {
   /** The running session. It changes ten times a second, so components select from it. */
   current: MonitorState | null;
-  /** The running room test, which stores nothing and answers no cry. */
+  /** The running room test, which stores nothing and starts no lullaby. */
   roomTest: MonitorState | null;
   /** The session that ended last, until it is dismissed. */
   summary: MonitorSession | null;
@@ -86,7 +86,7 @@ export async function openMonitorService(scope: MonitorDependencies): Promise<Mo
     areNotificationsDenied: false,
     isWakeLockRefused: false,
   }));
-  const setScreenKeptOn = createWakeLockSetter(scope.wakeLock, (isWakeLockRefused) =>
+  const setWakeLockHeld = createWakeLockSetter(scope.wakeLock, (isWakeLockRefused) =>
     store.setState({ isWakeLockRefused }),
   );
   let active: { run: MonitorRun; disconnect: Unsubscribe } | null = null;
@@ -105,7 +105,7 @@ export async function openMonitorService(scope: MonitorDependencies): Promise<Mo
     const run = startMonitorRun(scope, settings.getState());
     const disconnect = combineCleanups([
       connectPlayback(run, dependencies),
-      connectMicrophone(run, dependencies, { levels, answersCries: kind === 'session' }),
+      connectMicrophone(run, dependencies, { levels, isTriggerEnabled: kind === 'session' }),
       run.state.subscribe(publishState),
     ]);
     active = { run, disconnect };
@@ -126,7 +126,7 @@ export async function openMonitorService(scope: MonitorDependencies): Promise<Mo
 
   function publishSession(state: MonitorState): void {
     const { session, conditions } = state;
-    setScreenKeptOn(session.state !== 'stopped' && conditions.isForeground);
+    setWakeLockHeld(session.state !== 'stopped' && conditions.isForeground);
     if (session.state === 'stopped') {
       store.setState({ current: null, summary: session });
       notifications.clear();
@@ -143,7 +143,7 @@ export async function openMonitorService(scope: MonitorDependencies): Promise<Mo
   }
 
   /** Clears the explanations once the user has changed a permission in the system settings. */
-  async function refreshDenials(): Promise<void> {
+  async function refreshPermissionFlags(): Promise<void> {
     const { isMicrophoneDenied, areNotificationsDenied } = store.getState();
     if (isMicrophoneDenied && (await microphonePermission.getStatus()) === 'granted') {
       store.setState({ isMicrophoneDenied: false });
@@ -154,7 +154,7 @@ export async function openMonitorService(scope: MonitorDependencies): Promise<Mo
   }
 
   const unsubscribe = lifecycle.subscribe(() =>
-    runInBackground('read the permissions', refreshDenials()),
+    runInBackground('read the permissions', refreshPermissionFlags()),
   );
 
   return {

@@ -62,7 +62,7 @@ export async function openSessionArchive(storage: DocumentStorage): Promise<Sess
         enqueue(() => storage.write(CHECKPOINT_KEY, session)),
       );
     },
-    // The checkpoint goes even when storage is full, or the next launch would report a kill.
+    // The checkpoint is removed even when storage is full, or the next launch would report a kill.
     archiveSession: (session) =>
       enqueue(() => addToHistory(session).finally(() => storage.remove(CHECKPOINT_KEY))),
     clearHistory: () => history.update(() => []),

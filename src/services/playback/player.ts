@@ -53,7 +53,7 @@ export function createPlayer({
 }: PlayerDependencies): Player {
   const state = createStore<PlaybackState>(() => ({ current: null, failure: null }));
   const beforePlayHooks = new Set<() => Promise<void>>();
-  // Every command takes a new id. An earlier command that is still awaiting compares ids and quits.
+  // Every command increments the id, which cancels an earlier command that is still awaiting.
   let latestCommandId = 0;
   let isDisposed = false;
 

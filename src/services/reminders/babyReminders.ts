@@ -71,26 +71,26 @@ export function startBabyReminders(
     const delayMs = MINUTE_MS - (clock.getTime() % MINUTE_MS);
     return clock.setTimer(() => {
       cancelMinuteTimer = scheduleMinuteTimer();
-      if (isAnyReminderOn(settingsStore.get(babyId).settings)) scheduler.reconcile();
+      if (isAnyReminderOn(settingsStore.get(babyId).settings)) scheduler.reconcileNotifications();
     }, delayMs);
   }
 
   function handleInputChange(): void {
     // Android runs no timer in the background, where a sync can still arrive.
     if (!lifecycle.isForeground()) {
-      scheduler.reconcile();
+      scheduler.reconcileNotifications();
       return;
     }
     cancelChangeTimer ??= clock.setTimer(() => {
       cancelChangeTimer = null;
-      scheduler.reconcile();
+      scheduler.reconcileNotifications();
     }, CHANGE_DELAY_MS);
   }
 
   function handleLifecycleChange(isForeground: boolean): void {
     formatter = createDateFormatter(getLocale());
     if (isForeground) scheduler.rescheduleAll();
-    else scheduler.reconcile();
+    else scheduler.reconcileNotifications();
   }
 
   const inputs = [eventLog.recentEvents, stopwatch.store, settingsStore, babies.store];
@@ -99,7 +99,7 @@ export function startBabyReminders(
     subscribeToAll(inputs, handleInputChange),
     lifecycle.subscribe(handleLifecycleChange),
   ]);
-  scheduler.reconcile();
+  scheduler.reconcileNotifications();
 
   return {
     ...scheduler,

@@ -4,7 +4,7 @@ import type { AppNotification, Notifier } from '../../ports/notifier';
 import type { PermissionStatus } from '../../ports/permission';
 
 export interface NotificationWriter {
-  /** Passes on to the notifier what it has not yet been told. Calls must not overlap. */
+  /** Sends the notifier only the changes since the previous call. Calls must not overlap. */
   applyDecision(decision: DeliveryDecision, permission: PermissionStatus): Promise<void>;
   /** Makes the next `applyDecision` schedule every reminder again. */
   clearCache(): void;
@@ -17,7 +17,7 @@ function toNotification({ id, title, body, subject }: Reminder): AppNotification
 export function createNotificationWriter(notifier: Notifier): NotificationWriter {
   const scheduledContent = new Map<string, string>();
   /** Holds a reminder that fell due while the permission prompt was open, until it is answered. */
-  const unshownIds = new Set<string>();
+  const deferredIds = new Set<string>();
 
   async function scheduleReminder(reminder: Reminder): Promise<void> {
     const content = JSON.stringify(reminder);
@@ -28,14 +28,14 @@ export function createNotificationWriter(notifier: Notifier): NotificationWriter
 
   return {
     async applyDecision({ idsToCancel, toSchedule, toShow, due }, permission) {
-      if (permission !== 'denied') toShow.forEach(({ id }) => unshownIds.add(id));
+      if (permission !== 'denied') toShow.forEach(({ id }) => deferredIds.add(id));
       for (const id of idsToCancel) {
         scheduledContent.delete(id);
         await notifier.cancel(id);
       }
       if (permission !== 'granted') return;
       for (const reminder of due) {
-        if (unshownIds.delete(reminder.id)) await notifier.show(toNotification(reminder));
+        if (deferredIds.delete(reminder.id)) await notifier.show(toNotification(reminder));
       }
       await Promise.all(toSchedule.map(scheduleReminder));
     },

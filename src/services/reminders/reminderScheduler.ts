@@ -25,7 +25,7 @@ interface SchedulerDependencies extends Pick<
 
 /** Makes the device's notifications match one baby's plan. */
 export interface ReminderScheduler {
-  reconcile(): void;
+  reconcileNotifications(): void;
   /** Also schedules unchanged reminders again, in case the exact-alarm setting has changed. */
   rescheduleAll(): void;
   /** Waits, at most a few seconds, for the event log to be current; then shows what is overdue. */
@@ -79,7 +79,7 @@ export function createReminderScheduler(dependencies: SchedulerDependencies): Re
     await writer.applyDecision(decision, permission);
   }
 
-  function reconcile({ canShow }: { canShow: boolean }): void {
+  function reconcileNotifications({ canShow }: { canShow: boolean }): void {
     runInBackground(
       'schedule reminders',
       enqueue(() => applyPlan({ canShow })),
@@ -91,16 +91,16 @@ export function createReminderScheduler(dependencies: SchedulerDependencies): Re
     isSyncing = true;
     const attempt = eventLog.confirmUpToDate().finally(() => {
       isSyncing = false;
-      reconcile({ canShow: true });
+      reconcileNotifications({ canShow: true });
     });
     runInBackground('sync before a reminder', attempt);
   }
 
   return {
-    reconcile: () => reconcile({ canShow: false }),
+    reconcileNotifications: () => reconcileNotifications({ canShow: false }),
     rescheduleAll() {
       writer.clearCache();
-      reconcile({ canShow: false });
+      reconcileNotifications({ canShow: false });
     },
     syncAndReconcile,
     dismissReminder: (id) =>

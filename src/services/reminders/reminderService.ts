@@ -34,7 +34,7 @@ export interface ReminderService extends Service {
   updateSettings(babyId: string, changes: Partial<ReminderSettings>): Promise<void>;
   toggleMute(babyId: string, medicineName: string): Promise<void>;
   requestPermission(): Promise<void>;
-  /** Removes a due reminder from this device for good. */
+  /** Removes a due reminder from this device permanently. */
   dismissReminder(reminder: Reminder): Promise<void>;
   hideBanner(): void;
 }
@@ -104,7 +104,7 @@ export async function openReminderService(
 
   async function requestPermission(): Promise<void> {
     await notifier.permission.request();
-    schedulers.forEach((scheduler) => scheduler.reconcile());
+    schedulers.forEach((scheduler) => scheduler.reconcileNotifications());
   }
 
   return {

@@ -6,7 +6,7 @@ import { MINUTE_MS } from '../../domain/time/units';
 import type { Clock } from '../../ports/clock';
 import type { ReminderServer, ServerSettings } from '../../ports/reminderServer';
 import type { Unsubscribe } from '../../ports/subscription';
-import { keepSubscribed } from '../keepSubscribed';
+import { subscribeWithRetry } from '../subscribeWithRetry';
 import { runInBackground } from '../background';
 import { createSerialQueue } from '../serialQueue';
 import type { ReadonlyStore } from '../store';
@@ -43,7 +43,7 @@ export function startSettingsMirror({
     await settingsStore.update(babyId, (local) => applyServerVersion(local, stored));
   }
 
-  // The token is stored once per launch, or two devices of one user would take turns forever.
+  // The token is stored once per launch, or two devices would overwrite each other in a loop.
   function needsUpload(): boolean {
     const token = pushToken.getState();
     const isTokenUnsent = token !== null && storedTokens.size > 0 && !storedTokens.has(token);
@@ -79,7 +79,7 @@ export function startSettingsMirror({
   }
 
   return combineCleanups([
-    keepSubscribed<ServerSettings | null>(
+    subscribeWithRetry<ServerSettings | null>(
       clock,
       (observer) => server.subscribeToSettings(babyId, observer),
       handleServerValue,

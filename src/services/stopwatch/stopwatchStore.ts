@@ -31,8 +31,8 @@ export async function openStopwatchStore({
     schema: v.nullable(stopwatchSchema),
     defaultState: null,
   });
-  /** The latest clock reading since the stopwatch was last stored; in memory to spare the disk. */
-  let lastSeenAt: number | null = null;
+  /** The latest clock reading since the stopwatch was last stored; kept in memory to avoid writes. */
+  let lastClockReading: number | null = null;
   let cancelTimer: Unsubscribe | undefined;
 
   function applyTransition(
@@ -40,8 +40,9 @@ export async function openStopwatchStore({
   ): Promise<void> {
     return store.update((stopwatch) => {
       if (!stopwatch) return null;
-      const lastSeen = lastSeenAt === null ? stopwatch : advanceStopwatch(stopwatch, lastSeenAt);
-      return transition(lastSeen, clock.getTime());
+      const advanced =
+        lastClockReading === null ? stopwatch : advanceStopwatch(stopwatch, lastClockReading);
+      return transition(advanced, clock.getTime());
     });
   }
 
@@ -54,13 +55,13 @@ export async function openStopwatchStore({
     const stopwatch = store.getState();
     if (!stopwatch) return;
     const now = clock.getTime();
-    if (now < (lastSeenAt ?? getStoredSpan(stopwatch).endAt)) storeClockReading();
-    else if (stopwatch.state === 'running') lastSeenAt = now;
+    if (now < (lastClockReading ?? getStoredSpan(stopwatch).endAt)) storeClockReading();
+    else if (stopwatch.state === 'running') lastClockReading = now;
     cancelTimer = clock.setTimer(checkClock, CLOCK_CHECK_INTERVAL_MS);
   }
 
   function restartClockChecks(): void {
-    lastSeenAt = null;
+    lastClockReading = null;
     checkClock();
   }
 

@@ -1,6 +1,6 @@
 import type { CareEvent } from '../../domain/events/careEvent';
 import { type Cursor, getCoverageStart, getHistoryCursor } from '../../domain/sync/checkpoint';
-import { canBeginLog } from '../../domain/sync/eventIndex';
+import { isFirstEventCandidate } from '../../domain/sync/eventIndex';
 import type { Unsubscribe } from '../../ports/subscription';
 import type { Replica } from './replica';
 import { startRetryLoop } from './retryLoop';
@@ -14,7 +14,7 @@ async function fetchFirstEvents(replica: Replica, after: Cursor): Promise<CareEv
   const { server, babyId } = replica;
   const page = await server.fetchOldestEvents({ babyId, after, limit: OLDEST_PAGE_SIZE });
   const last = page.at(-1);
-  if (!last || page.some(canBeginLog)) return page;
+  if (!last || page.some(isFirstEventCandidate)) return page;
   return fetchFirstEvents(replica, { value: last.startAt, eventId: last.id });
 }
 

@@ -56,7 +56,7 @@ export function createCachePersistence(dependencies: Dependencies): CachePersist
       state.unloadedChunks = state.unloadedChunks.filter((index) => index !== chunkIndex);
       state.progress = excludeChunk(state.progress, chunkIndex);
     }
-    // A recent chunk that made way for an edit must be stored again before the progress is.
+    // A recent chunk that was evicted for an edit must be stored again before the progress is.
     if (chunkIndex >= disk.getMinChunkIndex()) state.dirtyChunks.add(chunkIndex);
     return true;
   }

@@ -12,7 +12,7 @@ import { excludeChunk, type SyncProgress } from './chunkStore';
  * it and all newer ones are loaded: the current copy is always met before the stale one.
  */
 export interface CacheState {
-  /** Includes deleted events, so an older version cannot bring one back. */
+  /** Includes deleted events, so an older version cannot restore one. */
   events: EventIndex;
   progress: SyncProgress;
   /** Oldest first. */

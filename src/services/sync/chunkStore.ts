@@ -88,7 +88,7 @@ export async function openChunkStore(context: SyncContext): Promise<ChunkStore> 
     return tuples && tuples.map((tuple) => decodeEvent(tuple, context.babyId));
   }
 
-  async function forgetChunk(chunkIndex: number): Promise<void> {
+  async function invalidateChunk(chunkIndex: number): Promise<void> {
     chunkSizes.delete(chunkIndex);
     await writeProgress(excludeChunk(progress, chunkIndex));
   }
@@ -100,7 +100,7 @@ export async function openChunkStore(context: SyncContext): Promise<ChunkStore> 
     listChunkIndexes: () => [...chunkSizes.keys()].sort((first, second) => first - second),
     async readChunk(chunkIndex) {
       const events = await readEvents(getChunkKey(chunkIndex));
-      if (!events && !context.isDisposed()) await forgetChunk(chunkIndex);
+      if (!events && !context.isDisposed()) await invalidateChunk(chunkIndex);
       return events;
     },
     async writeChunk(chunkIndex, events) {
@@ -113,7 +113,7 @@ export async function openChunkStore(context: SyncContext): Promise<ChunkStore> 
       const recentChunkIndex = getChunkIndex(getRecentStart(context.clock));
       minChunkIndex = Math.max(minChunkIndex, Math.min(chunkIndex + 1, recentChunkIndex));
       await storage.remove(getChunkKey(chunkIndex));
-      await forgetChunk(chunkIndex);
+      await invalidateChunk(chunkIndex);
     },
     readPinnedEvents: () => readEvents(PINNED_KEY),
     writePinnedEvents: (events) => storage.tryWrite(PINNED_KEY, events.map(encodeEvent)),

@@ -25,7 +25,7 @@ export interface ConnectionMonitor {
   reportInterrupted(): void;
   /** Reports a response during a first sync, so that a slow link is not taken for an outage. */
   reportProgress(): void;
-  /** Resets the connection while `write` is pending, at doubling intervals to spare a slow link. */
+  /** Resets the connection while `write` is pending, with exponential backoff for slow connections. */
   watchWrite<Result>(write: Promise<Result>): Promise<Result>;
   /** Rejects as soon as an outage ends, instead of waiting for `request` to time out. */
   watchRequest<Result>(request: Promise<Result>): Promise<Result>;

@@ -33,7 +33,7 @@ export interface EditQueue extends EventLayer {
   /** `createEdit` runs after all earlier changes, and returns null to add nothing. */
   addEdit(createEdit: () => Edit | null): Promise<void>;
   /** Removes `edit` if it is queued, and records the `reason` for which it was refused, if any. */
-  settleEdit(edit: Edit, reason: RefusedEdit['reason'] | null): Promise<void>;
+  dequeueEdit(edit: Edit, reason: RefusedEdit['reason'] | null): Promise<void>;
   dismissRefusal(eventId: string): Promise<void>;
 }
 
@@ -89,7 +89,7 @@ export async function openEditQueue(context: SyncContext): Promise<EditQueue> {
         const edit = createEdit();
         if (edit) await commitState({ ...state, edits: [...state.edits, edit] }, [edit.event]);
       }),
-    settleEdit: (edit, reason) =>
+    dequeueEdit: (edit, reason) =>
       enqueue(() => {
         const { event } = edit;
         const refusals = reason

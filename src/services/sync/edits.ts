@@ -21,7 +21,7 @@ function createEdit(
     updatedAt: submitter.createStamp(previous),
     opId: createId(),
   });
-  // An edit of a record that is only in the import outbox overtakes it, and so must create it.
+  // An edit of a record that is only in the import outbox is sent first, so it must be a create.
   const predecessor = cache.findEvent(event.id) ?? queue.findEvent(event.id);
   return { operation: predecessor ? 'update' : 'create', event };
 }
@@ -60,7 +60,7 @@ async function sendNextEdit(replica: Replica): Promise<boolean> {
   if (!edit) return false;
   const refusalReason = await deliverEdit(replica, edit);
   await replica.cache.flush();
-  await replica.queue.settleEdit(edit, refusalReason);
+  await replica.queue.dequeueEdit(edit, refusalReason);
   return true;
 }
 

@@ -35,11 +35,11 @@ export function confirmUpToDate(replica: Replica): Promise<boolean> {
     const cleanUp = combineCleanups([
       startRetryLoop(replica, { description: 'fetch the latest change', runStep, triggers: [] }),
       subscribeToAll([cache, latestSyncedAt], () => {
-        if (isUpToDate()) finish(true);
+        if (isUpToDate()) resolveConfirmation(true);
       }),
-      clock.setTimer(() => finish(false), CONFIRMATION_TIMEOUT_MS),
+      clock.setTimer(() => resolveConfirmation(false), CONFIRMATION_TIMEOUT_MS),
     ]);
-    function finish(isConfirmed: boolean): void {
+    function resolveConfirmation(isConfirmed: boolean): void {
       cleanUp();
       resolve(isConfirmed);
     }

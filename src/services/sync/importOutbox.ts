@@ -63,7 +63,7 @@ export async function openImportOutbox(context: SyncContext): Promise<ImportOutb
     index = { ...index, ...fields };
   }
 
-  function holdBatch(batchId: string, events: readonly CareEvent[]): void {
+  function indexBatch(batchId: string, events: readonly CareEvent[]): void {
     eventsByBatch.set(batchId, events);
     events.forEach((event) => eventsById.set(event.id, event));
   }
@@ -74,7 +74,7 @@ export async function openImportOutbox(context: SyncContext): Promise<ImportOutb
     for (const { id } of unloaded) {
       const tuples = await storage.read(getBatchKey(id), recordTuplesSchema);
       if (tuples)
-        holdBatch(
+        indexBatch(
           id,
           tuples.map((tuple) => createImportedEvent(decodeRecord(tuple), context)),
         );
@@ -104,7 +104,7 @@ export async function openImportOutbox(context: SyncContext): Promise<ImportOutb
     const entries = batches.map((batch) => createEntry(createId(), batch));
     const usedSize = getSum(index.batches.map(({ size }) => size));
     await writeIndex({ batches: [...index.batches, ...entries], wasInterrupted: false });
-    entries.forEach(({ id }, offset) => holdBatch(id, batches[offset]));
+    entries.forEach(({ id }, offset) => indexBatch(id, batches[offset]));
     await storeBatches(entries, cacheBudget.getShare() * CAPACITY_RATIO - usedSize);
     changes.emit(added);
   }

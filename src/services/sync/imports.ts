@@ -32,7 +32,7 @@ async function submitEvent({ submitter, queue }: Replica, event: CareEvent): Pro
   const refusalReason = await submitter.submitEdit(edit);
   // `gone` means that the family deleted this record after an earlier import.
   if (refusalReason !== null && refusalReason !== 'gone')
-    await queue.settleEdit(edit, refusalReason);
+    await queue.dequeueEdit(edit, refusalReason);
 }
 
 /**

@@ -34,7 +34,7 @@ export function startRetryLoop(
   function scheduleRetry(error: unknown): void {
     if (isStopped) return;
     cancelRetry = clock.setTimer(
-      runNow,
+      skipBackoff,
       Math.min(INITIAL_DELAY_MS * 2 ** failureCount, MAX_DELAY_MS),
     );
     failureCount += 1;
@@ -57,25 +57,25 @@ export function startRetryLoop(
     isRunning = false;
   }
 
-  function trigger(): void {
+  function scheduleSteps(): void {
     hasWork = true;
     if (isRunning) return;
     isRunning = true;
     void Promise.resolve().then(runSteps);
   }
 
-  function runNow(): void {
+  function skipBackoff(): void {
     cancelRetry?.();
     cancelRetry = null;
-    trigger();
+    scheduleSteps();
   }
 
-  trigger();
+  scheduleSteps();
   return combineCleanups([
-    subscribeToAll(triggers, trigger),
+    subscribeToAll(triggers, scheduleSteps),
     connection.reconnectCount.subscribe(() => {
       failureCount = 0;
-      runNow();
+      skipBackoff();
     }),
     () => {
       isStopped = true;

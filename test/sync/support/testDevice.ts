@@ -112,14 +112,14 @@ export function createTestFamily(serverOptions?: FakeServerOptions) {
       },
       async restart() {
         await device.reopen();
-        start();
+        startEventLog();
         await clock.advance(0);
       },
       async reconnect() {
         device.setLink('up');
         await clock.advance(0);
       },
-      /** Saves, then lets everything happen that needs no time to pass. */
+      /** Saves, then flushes all work that needs no clock advance. */
       async save(eventId: string, content: EventContent) {
         await device.log.saveEvent(eventId, content);
         await clock.advance(0);
@@ -139,12 +139,12 @@ export function createTestFamily(serverOptions?: FakeServerOptions) {
       listNotes: () => device.log.recentEvents.getState().map(({ note }) => note),
     };
 
-    function start() {
+    function startEventLog() {
       device.log.start();
       connectivity.emit(linkState !== 'down');
     }
 
-    start();
+    startEventLog();
     await clock.advance(0);
     return device;
   }

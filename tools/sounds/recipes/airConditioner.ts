@@ -24,8 +24,8 @@ function renderFan(durationSec: number, random: Random): Float32Array {
     createLowpass(1250, 0.6),
   ]);
   const drift = createDrift(durationSec, 0.2, random);
-  const speed: Curve = (timeSec) => FAN_HZ * (1 + 0.006 * drift(timeSec));
-  const modulation = renderHarmonicTone(durationSec, speed, FAN_MODULATION, random);
+  const getFanFrequency: Curve = (timeSec) => FAN_HZ * (1 + 0.006 * drift(timeSec));
+  const modulation = renderHarmonicTone(durationSec, getFanFrequency, FAN_MODULATION, random);
   const airflow = air.map((sample, index) => sample * (1 + modulation[index]));
   return applyFluctuation(airflow, { rateHz: 1.5, depthDb: 0.4 }, random);
 }

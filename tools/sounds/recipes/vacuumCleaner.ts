@@ -27,9 +27,9 @@ function createNozzleSeal(durationSec: number, random: Random): Curve {
 /** A sealed nozzle unloads the impeller, so the motor speeds up. */
 function renderMotor(durationSec: number, seal: Curve, random: Random): Float32Array {
   const flutter = createDrift(durationSec, 25, random);
-  const speed: Curve = (timeSec) =>
+  const getMotorFrequency: Curve = (timeSec) =>
     SHAFT_HZ * (1 + 0.011 * seal(timeSec) + 0.002 * flutter(timeSec));
-  const tone = renderHarmonicTone(durationSec, speed, MOTOR_HARMONICS, random);
+  const tone = renderHarmonicTone(durationSec, getMotorFrequency, MOTOR_HARMONICS, random);
   return applyFluctuation(tone, { rateHz: 70, depthDb: 2 }, random);
 }
 
@@ -48,8 +48,13 @@ function renderSuction(durationSec: number, seal: Curve, random: Random): Float3
 /** An upright cleaner moving slowly over carpet in the next room. */
 export function renderVacuumCleaner(durationSec: number, random: Random): Float32Array {
   const seal = createNozzleSeal(durationSec, random);
-  const brushSpeed: Curve = (timeSec) => BRUSH_ROLL_HZ * (1 - 0.015 * seal(timeSec));
-  const brushRoll = renderHarmonicTone(durationSec, brushSpeed, BRUSH_ROLL_HARMONICS, random);
+  const getBrushFrequency: Curve = (timeSec) => BRUSH_ROLL_HZ * (1 - 0.015 * seal(timeSec));
+  const brushRoll = renderHarmonicTone(
+    durationSec,
+    getBrushFrequency,
+    BRUSH_ROLL_HARMONICS,
+    random,
+  );
   const mix = mixLayers([
     { samples: renderSuction(durationSec, seal, random), levelDb: 0 },
     { samples: renderMotor(durationSec, seal, random), levelDb: -3 },

@@ -5,7 +5,7 @@ const SIZE = 32;
 
 test('equals the definition of the discrete Fourier transform', () => {
   const signal = Float64Array.from({ length: SIZE }, createRandom(1));
-  const correlate = (wave: (angle: number) => number, bin: number) =>
+  const computeCorrelation = (wave: (angle: number) => number, bin: number) =>
     signal.reduce(
       (sum, value, index) => sum + value * wave((-2 * Math.PI * bin * index) / SIZE),
       0,
@@ -16,8 +16,8 @@ test('equals the definition of the discrete Fourier transform', () => {
   createFft(SIZE)(real, imaginary);
 
   for (let bin = 0; bin < SIZE; bin++) {
-    expect(real[bin]).toBeCloseTo(correlate(Math.cos, bin), 10);
-    expect(imaginary[bin]).toBeCloseTo(correlate(Math.sin, bin), 10);
+    expect(real[bin]).toBeCloseTo(computeCorrelation(Math.cos, bin), 10);
+    expect(imaginary[bin]).toBeCloseTo(computeCorrelation(Math.sin, bin), 10);
   }
 });
 

@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../time/units';
-import { MAXIMUM_GAP_COUNT } from '../gaps';
+import { MAX_GAP_COUNT } from '../gaps';
 import { QUIET_PERIOD_MS } from '../monitorMachine';
 import { COOLDOWN_MS, needsAlert, needsMicrophone } from '../monitorState';
 import { describeSession, listSessionEntries, summariseSession } from '../sessionSummary';
@@ -65,7 +65,7 @@ describe('the cycle', () => {
     });
   });
 
-  it('does not answer a cry an hour late', () => {
+  it('starts no lullaby for a cry that was detected an hour ago', () => {
     driver.feedSignal(0, true);
     driver.skipTime(HOUR_MS);
     expect(driver.state.session).toMatchObject({ state: 'listening', cries: [{ playedMs: 0 }] });
@@ -152,7 +152,7 @@ describe('gaps', () => {
       driver.skipTime(3 * SECOND_MS);
     }
     driver.feedSignal();
-    expect(driver.state.session.gaps).toHaveLength(MAXIMUM_GAP_COUNT);
+    expect(driver.state.session.gaps).toHaveLength(MAX_GAP_COUNT);
     expect(driver.state.session.pausedMs).toBe(600 * SECOND_MS);
   });
 });
@@ -193,7 +193,7 @@ describe('the summary', () => {
     expect(describeSession(runNight())).toBe('30 min · 2 cries');
   });
 
-  it('does not call a room quiet that it could not hear', () => {
+  it('reports no quiet outcome without microphone input', () => {
     driver.startLullaby();
     driver.endLullaby();
     driver.feedSignal(COOLDOWN_MS + SECOND_MS);

@@ -17,7 +17,7 @@ function expectOwnerDataWiped(device: Awaited<ReturnType<typeof createDeviceWith
 
 afterEach(() => jest.restoreAllMocks());
 
-describe('fault 14: account deletion', () => {
+describe('account deletion', () => {
   test('wipes records, recordings and notifications', async () => {
     const device = await createDeviceWithData();
     await device.session.deleteAccount();

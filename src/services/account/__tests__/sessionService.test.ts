@@ -109,7 +109,7 @@ describe('display name', () => {
   });
 });
 
-describe('fault 5: missing or expired token', () => {
+describe('missing or expired token', () => {
   test('a revoked sign-in ends the session and names the account', async () => {
     const device = await createSignedInDevice('owner');
     device.connection.revokeSignIn();
@@ -131,7 +131,7 @@ describe('fault 5: missing or expired token', () => {
   });
 });
 
-describe('fault 6: sign-out and a second account', () => {
+describe('sign-out and a second account', () => {
   test('sign-out disposes of the services, closes the backend and cancels notifications', async () => {
     const device = await createSignedInDevice('owner');
     const { dispose } = device.getBabyServices();

@@ -48,7 +48,7 @@ describe('loading', () => {
     expect(device.getPendingEditCount()).toBe(2);
   });
 
-  test('fault 14: a member becomes owner when the owner deletes their account', async () => {
+  test('a member becomes owner when the owner deletes their account', async () => {
     const device = await createSignedInDevice('member');
     device.server.deleteUser(device.owner.id);
     await flushPromises();

@@ -6,7 +6,7 @@ async function removeMember(device: Awaited<ReturnType<typeof createSignedInDevi
   await flushPromises();
 }
 
-describe('fault 13: removal by the owner', () => {
+describe('removal by the owner', () => {
   test('disposes of the services and destroys the stored copy', async () => {
     const device = await createSignedInDevice('member');
     await device.setSyncStatus({ pendingEditCount: 1 });

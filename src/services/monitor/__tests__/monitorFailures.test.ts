@@ -112,7 +112,7 @@ describe('sharing the audio hardware', () => {
     expect(fixture.getStatus()?.kind).toBe('listening');
   });
 
-  it('gives up a lullaby that an interruption left silent', async () => {
+  it('stops an interrupted lullaby after the timeout', async () => {
     await fixture.feedAudio(CRY, 5 * SECOND_MS);
     fixture.audioOutput.emitStatus('paused');
     expect(fixture.getStatus()).toEqual({ kind: 'paused', reason: 'interruption' });

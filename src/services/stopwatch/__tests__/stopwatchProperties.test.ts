@@ -98,7 +98,7 @@ test('any actions, kills and observed clock changes save exactly the time on eac
   );
 });
 
-test('unobserved clock changes still save one valid past record that invents no time', async () => {
+test('unobserved clock changes still save one valid past record that overstates no duration', async () => {
   await fc.assert(
     fc.asyncProperty(createStepsArbitrary(Object.keys(ACTIONS)), async (steps) => {
       const { events, leftMs, rightMs, now } = await runScenario(steps);

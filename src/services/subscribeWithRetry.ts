@@ -7,7 +7,7 @@ const INITIAL_RETRY_DELAY_MS = 3 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = MINUTE_MS;
 
 /** Subscribes `onValue`, and subscribes again with exponential backoff after each error. */
-export function keepSubscribed<Value>(
+export function subscribeWithRetry<Value>(
   clock: Clock,
   subscribe: (observer: ServerObserver<Value>) => Unsubscribe,
   onValue: (value: Value) => void,

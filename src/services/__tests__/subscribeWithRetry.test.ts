@@ -1,6 +1,6 @@
 import { createFakeClock } from '../../../test/support/fakeDevice';
 import type { ServerObserver } from '../../ports/serverObserver';
-import { keepSubscribed } from '../keepSubscribed';
+import { subscribeWithRetry } from '../subscribeWithRetry';
 
 function subscribeToFailingSource() {
   jest.spyOn(console, 'warn').mockImplementation();
@@ -11,7 +11,7 @@ function subscribeToFailingSource() {
     onError(new Error('permission-denied'));
     return jest.fn();
   }
-  return { clock, attemptTimes, unsubscribe: keepSubscribed(clock, subscribe, jest.fn()) };
+  return { clock, attemptTimes, unsubscribe: subscribeWithRetry(clock, subscribe, jest.fn()) };
 }
 
 afterEach(() => jest.restoreAllMocks());
