@@ -43,7 +43,7 @@ async function openAccountServices(scope: AccountScope) {
 export async function createAccountTestDevice() {
   const clock = createFakeClock(Date.UTC(2024, 2, 1));
   const server = createFakeAccountBackend(clock.getTime);
-  const [owner, member, stranger] = ['Mom', 'Dad', 'Sam'].map((name) => server.addUser(name));
+  const [owner, member, nonMember] = ['Mom', 'Dad', 'Sam'].map((name) => server.addUser(name));
   server.addBaby('mina', owner);
   server.addMember('mina', member);
 
@@ -89,7 +89,7 @@ export async function createAccountTestDevice() {
     recordingOwnerIds,
     owner,
     member,
-    stranger,
+    nonMember,
     session: await openSession(),
     getUser: () => getSignedInState().user,
     getBabies: () => getSignedInState().services.babies,
@@ -134,7 +134,7 @@ export async function createAccountTestDevice() {
   return device;
 }
 
-export async function createSignedInDevice(role: 'owner' | 'member' | 'stranger') {
+export async function createSignedInDevice(role: 'owner' | 'member' | 'nonMember') {
   const device = await createAccountTestDevice();
   await device.signIn(device[role]);
   return device;

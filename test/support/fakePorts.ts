@@ -17,6 +17,7 @@ import {
 import { createFakeEventServer } from './fakeEventServer';
 import { createFakeMicrophone, createFakeWakeLock } from './fakeMicrophone';
 import { createFakeReminderServer } from './fakeReminderServer';
+import { TEST_LOCALE } from './testLocale';
 
 const BABY_ID = 'mina';
 const BABY_AGE_DAYS = 70;
@@ -72,7 +73,7 @@ export function createFakePorts(now: number) {
     microphonePermission: createFakePermission(),
     wakeLock: createFakeWakeLock(),
     createId: createIdSequence(),
-    getLocale: () => ({ languageTag: 'en-GB', uses24HourClock: true, firstWeekday: 1 }),
+    getLocale: () => TEST_LOCALE,
     openSystemSettings: jest.fn(),
     acquireStorageLock: null,
     auth: accountConnection.auth,

@@ -20,6 +20,7 @@ import {
   flushPromises,
 } from './fakeDevice';
 import { createFakeMicrophone, createFakeWakeLock } from './fakeMicrophone';
+import { TEST_LOCALE } from './testLocale';
 
 export const QUIET_ROOM = synthesiseNoise({
   durationSec: 1,
@@ -41,7 +42,7 @@ export function createMonitorDevice() {
     microphonePermission: createFakePermission(),
     wakeLock: createFakeWakeLock(),
     createId: createIdSequence('session'),
-    getLocale: () => ({ languageTag: 'en-GB', uses24HourClock: true, firstWeekday: 1 }),
+    getLocale: () => TEST_LOCALE,
   };
 }
 

@@ -2,8 +2,8 @@ import { runInTimeZone } from '../../../../test/support/timeZone';
 import { createDateFormatter } from '../dateFormatter';
 import { formatDuration, formatTimeAgo, formatTimer } from '../duration';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../units';
+import { TEST_LOCALE } from '../../../../test/support/testLocale';
 
-const BRITISH = { languageTag: 'en-GB', uses24HourClock: true, firstWeekday: 1 };
 const instant = Date.parse('2026-03-10T17:05Z');
 
 test.each([
@@ -11,14 +11,14 @@ test.each([
   [false, /^5:05\spm$/],
 ])('uses24HourClock %s overrides the convention of the locale', (uses24HourClock, expected) =>
   runInTimeZone('UTC', () => {
-    expect(createDateFormatter({ ...BRITISH, uses24HourClock }).formatTime(instant)).toMatch(
+    expect(createDateFormatter({ ...TEST_LOCALE, uses24HourClock }).formatTime(instant)).toMatch(
       expected,
     );
   }),
 );
 
 test('a formatter follows a change of time zone', () => {
-  const { formatTime } = createDateFormatter(BRITISH);
+  const { formatTime } = createDateFormatter(TEST_LOCALE);
   const times = ['UTC', 'Asia/Seoul'].map((zone) => runInTimeZone(zone, () => formatTime(instant)));
   expect(times).toEqual(['17:05', '02:05']);
 });
@@ -29,7 +29,7 @@ test.each([
   ['2025-03-01', '1 Mar 2025'],
 ])('on 2026-03-10, %s is "%s"', (day, expected) =>
   runInTimeZone('UTC', () => {
-    expect(createDateFormatter(BRITISH).formatRelativeDay(day, instant)).toBe(expected);
+    expect(createDateFormatter(TEST_LOCALE).formatRelativeDay(day, instant)).toBe(expected);
   }),
 );
 

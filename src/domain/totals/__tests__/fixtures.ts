@@ -3,13 +3,14 @@ import type { CareEvent } from '../../events/careEvent';
 import { shiftDay } from '../../time/calendarDay';
 import { createDateFormatter } from '../../time/dateFormatter';
 import type { DisplayFormat } from '../displayFormat';
+import { TEST_LOCALE } from '../../../../test/support/testLocale';
 
 /** A Thursday. */
 export const TODAY = '2024-05-16';
 export const YESTERDAY = '2024-05-15';
 
 export const FORMAT: DisplayFormat = {
-  ...createDateFormatter({ languageTag: 'en-GB', uses24HourClock: true, firstWeekday: 1 }),
+  ...createDateFormatter(TEST_LOCALE),
   volumeUnit: 'ml',
   growthSystem: 'metric',
 };

@@ -152,7 +152,7 @@ describe('sign-out and a second account', () => {
   test('an unrelated second account sees no baby', async () => {
     const device = await createSignedInDevice('owner');
     await device.session.signOut();
-    await device.signIn(device.stranger);
+    await device.signIn(device.nonMember);
     expect(device.getBabyIds()).toEqual([]);
   });
 

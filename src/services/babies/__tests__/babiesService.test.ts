@@ -16,7 +16,7 @@ describe('loading', () => {
   });
 
   test('a confirmed absence of babies survives a restart', async () => {
-    const device = await createSignedInDevice('stranger');
+    const device = await createSignedInDevice('nonMember');
     await device.reopen();
     expect(device.getBabiesState()).toEqual({ isKnown: true, babies: [], activeBabyId: null });
   });
@@ -118,7 +118,7 @@ describe('invites', () => {
     invites.watchInvite('WREN22');
     await device.server
       .connectDevice()
-      .openBackend(device.stranger.id)
+      .openBackend(device.nonMember.id)
       .family.joinWithInvite('WREN22', 'Sam');
     await flushPromises();
     expect(invites.store.getState()).toEqual({});

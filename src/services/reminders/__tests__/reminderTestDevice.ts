@@ -15,8 +15,9 @@ import type { ReminderSettings } from '../../../domain/reminders/reminderSetting
 import { SECOND_MS } from '../../../domain/time/units';
 import type { PushGateway } from '../../../ports/pushGateway';
 import { openReminderService } from '../reminderService';
+import { TEST_LOCALE } from '../../../../test/support/testLocale';
 
-const getLocale = () => ({ languageTag: 'en-GB', uses24HourClock: true, firstWeekday: 1 });
+const getLocale = () => TEST_LOCALE;
 
 export function createTestBaby(name: string, events: CareEvent[] = []) {
   const recentEvents = createStore(() => events);
