@@ -2,7 +2,7 @@ import { join } from 'node:path';
 
 import { ROOT_DIRECTORY } from '../runtime/paths';
 import { runCommand } from '../runtime/processes';
-import { assertNoDevelopmentSources } from '../runtime/releaseCheck';
+import { assertNoDevelopmentSources, assertPhoneStylesheets } from '../runtime/releaseCheck';
 import { exportApp } from '../runtime/webApp';
 
 runCommand(async () => {
@@ -12,6 +12,8 @@ runCommand(async () => {
     '--platform=all',
     ...(hasHermesCompiler ? [] : ['--no-bytecode']),
   ]);
-  assertNoDevelopmentSources(join(ROOT_DIRECTORY, 'dist'));
+  const outputDirectory = join(ROOT_DIRECTORY, 'dist');
+  assertPhoneStylesheets(outputDirectory);
+  assertNoDevelopmentSources(outputDirectory);
   console.log('dist/ contains nothing from dev/, test/ or tools/.');
 });

@@ -1,9 +1,14 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { COLORS } from '../../src/constants/tokens';
 import { ROOT_DIRECTORY } from './paths';
 
 const DEVELOPMENT_SOURCE = /^(dev|test|tools)\//;
+const PHONE_PLATFORMS = ['ios', 'android'];
+
+/** The compiled colour of the class `border-accent/40`. No source file contains this string. */
+export const STYLESHEET_MARKER = `${COLORS.accent.toLowerCase()}66`;
 
 function toProjectPath(source: string): string {
   return source.replace(ROOT_DIRECTORY, '').replace(/^\//, '');
@@ -31,5 +36,22 @@ export function assertNoDevelopmentSources(outputDirectory: string): void {
     throw new Error(
       `The release contains development code: ${[...new Set(developmentSources)].join(', ')}`,
     );
+  }
+}
+
+/** Phones get their styles from a generated module, whose loss no browser test would show. */
+export function assertPhoneStylesheets(outputDirectory: string): void {
+  for (const platform of PHONE_PLATFORMS) {
+    const bundleDirectory = join(outputDirectory, '_expo/static/js', platform);
+    const hasStylesheet = readdirSync(bundleDirectory)
+      .filter((fileName) => !fileName.endsWith('.map'))
+      .some((fileName) =>
+        readFileSync(join(bundleDirectory, fileName)).includes(STYLESHEET_MARKER),
+      );
+    if (!hasStylesheet) {
+      throw new Error(
+        `The ${platform} bundle lacks the compiled stylesheet: ${STYLESHEET_MARKER} (border-accent/40) is not in ${bundleDirectory}`,
+      );
+    }
   }
 }
