@@ -12,6 +12,7 @@ import { Card } from '../../ui/Card';
 import { FieldError } from '../../ui/FieldError';
 import { INPUT_COLORS } from '../../ui/inputColors';
 import type { SectionProps } from './sectionProps';
+import { VolumeUnitSwitch } from './VolumeUnitSwitch';
 
 export function AmountSection({ editor }: SectionProps): ReactElement {
   const { haptics } = usePorts();
@@ -30,10 +31,13 @@ export function AmountSection({ editor }: SectionProps): ReactElement {
   }
 
   return (
-    <Card className="items-center gap-2">
-      <AppText variant="small" tone="muted" aria-hidden>
-        Amount in {unit}
-      </AppText>
+    <Card padding="horizontal" className="items-center gap-2 pb-4 pt-2">
+      <View className="flex-row items-center justify-between self-stretch">
+        <AppText variant="label" aria-hidden>
+          Amount
+        </AppText>
+        <VolumeUnitSwitch editor={editor} />
+      </View>
       <View className="flex-row items-center gap-4 self-stretch">
         <IconButton icon="remove" label={`${stepLabel} less`} onPress={() => applyStep(-1)} />
         <TextInput

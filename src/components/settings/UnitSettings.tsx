@@ -3,13 +3,12 @@ import { View } from 'react-native';
 
 import { useAccount, usePreferences } from '../../context/account';
 import type { Preferences } from '../../domain/preferences/preferences';
-import { VOLUME_UNITS } from '../../domain/units/volume';
 import { AppText } from '../../ui/AppText';
 import { RowGroup } from '../../ui/Card';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { reportFailure } from '../../ui/toast';
+import { VOLUME_OPTIONS } from './volumeOptions';
 
-const VOLUME_OPTIONS = VOLUME_UNITS.map((unit) => ({ value: unit, label: unit }));
 const GROWTH_OPTIONS = [
   { value: 'metric', label: 'kg, cm' },
   { value: 'us', label: 'lb, in' },
