@@ -25,7 +25,7 @@ export function AccountScreen(): ReactElement {
   });
   const closeScreen = useDiscardGuard(formState.isDirty);
   const submitForm = handleSubmit(({ displayName }) =>
-    action.run(async () => {
+    action.runRequest(async () => {
       if (displayName !== user.displayName) await session.updateDisplayName(displayName);
       closeScreen();
       showToast({ message: 'Name saved' });

@@ -30,7 +30,7 @@ function EditableProfile({ baby }: { baby: Baby }): ReactElement {
   } = useBabyForm(baby);
   const closeScreen = useDiscardGuard(isDirty);
   const submitForm = handleSubmit((profile) =>
-    action.run(async () => {
+    action.runRequest(async () => {
       if (isDirty) await babies.updateBaby(baby.id, profile);
       closeScreen();
       showToast({ message: 'Profile saved' });

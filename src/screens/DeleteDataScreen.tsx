@@ -13,9 +13,9 @@ import { useAccount } from '../context/account';
 import { useBabies } from '../context/babies';
 import { useSession } from '../context/session';
 import { describeDeletionOutcome } from '../domain/family/deletionOutcome';
-import { AppText } from '../ui/AppText';
 import { RowGroup } from '../ui/Card';
 import { requestConfirmation } from '../ui/dialog';
+import { Footnote } from '../ui/Footnote';
 
 export function DeleteDataScreen(): ReactElement {
   const session = useSession();
@@ -32,7 +32,7 @@ export function DeleteDataScreen(): ReactElement {
       cancelLabel: 'Keep my data',
       isDestructive: true,
     });
-    if (isConfirmed) await action.run(() => session.deleteAccount());
+    if (isConfirmed) await action.runRequest(() => session.deleteAccount());
   }
 
   return (
@@ -85,9 +85,9 @@ export function DeleteDataScreen(): ReactElement {
           ))}
         </RowGroup>
       )}
-      <AppText variant="hint" className="px-4 text-center">
+      <Footnote icon="phone-portrait-outline">
         If you also signed in on another phone, remove the app there to clear its copy.
-      </AppText>
+      </Footnote>
     </Screen>
   );
 }

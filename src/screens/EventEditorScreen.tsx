@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { Screen } from '../components/common/Screen';
 import { EventForm } from '../components/editor/EventForm';
@@ -12,6 +12,7 @@ import {
   type EditorSource,
 } from '../domain/editor/editorSource';
 import { EmptyState } from '../ui/EmptyState';
+import { hideConfirmationToast } from '../ui/toast';
 
 type EditorParams = ReactNavigation.RootParamList['EventEditor'];
 
@@ -33,6 +34,9 @@ export function EventEditorScreen({
       now: clock.getTime(),
     });
   });
+
+  // The previous record's Undo would lie just above this one's Save.
+  useEffect(hideConfirmationToast, []);
 
   if (source) return <EventForm source={source} />;
   return (

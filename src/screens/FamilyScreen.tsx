@@ -6,7 +6,7 @@ import { LeaveFamilyButton } from '../components/family/LeaveFamilyButton';
 import { MemberList } from '../components/family/MemberList';
 import { OfflineNotice } from '../components/request/OfflineNotice';
 import { useActiveBaby } from '../context/activeBaby';
-import { AppText } from '../ui/AppText';
+import { Footnote } from '../ui/Footnote';
 
 export function FamilyScreen(): ReactElement {
   const { baby, role } = useActiveBaby();
@@ -20,11 +20,11 @@ export function FamilyScreen(): ReactElement {
       <OfflineNotice purpose={isOwner ? 'invite or remove someone' : 'leave the family'} />
       <MemberList />
       {isOwner && <InviteCard />}
-      <AppText variant="hint" className="px-4 text-center">
+      <Footnote icon="information-circle-outline">
         {isOwner
           ? 'You cannot leave, because you are the only owner and every baby needs one.'
           : 'Everyone here can see, add and edit records. Only the owner can invite or remove people.'}
-      </AppText>
+      </Footnote>
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { RemovalNotice } from '../components/baby/RemovalNotice';
 import { BedtimeCard } from '../components/bedtime/BedtimeCard';
@@ -11,6 +12,11 @@ import { MonitorStoppedNotice } from '../components/monitor/MonitorStoppedNotice
 import { DueRemindersCard } from '../components/reminders/DueRemindersCard';
 import { StopwatchCard } from '../components/stopwatch/StopwatchCard';
 import { SyncStatusLine } from '../components/sync/SyncStatusLine';
+import { useIsBedtimeRunning } from '../context/monitor';
+
+function ActivityCard(): ReactElement {
+  return useIsBedtimeRunning() ? <BedtimeCard /> : <StopwatchCard />;
+}
 
 export function HomeScreen(): ReactElement {
   return (
@@ -19,11 +25,12 @@ export function HomeScreen(): ReactElement {
       <MonitorStoppedNotice />
       <SyncStatusLine />
       <StatusCard />
-      <BedtimeCard />
-      <StopwatchCard />
+      <ActivityCard />
       <DueRemindersCard />
       <AppointmentCard />
       <EventGrid />
+      {/* Space for a toast, so that Undo never covers a button. */}
+      <View className="h-10" />
     </Screen>
   );
 }

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { Screen } from '../components/common/Screen';
-import { Footnote } from '../components/monitor/Footnote';
 import { SessionSummary } from '../components/monitor/SessionSummary';
 import { STATUS_APPEARANCES } from '../components/monitor/statusAppearance';
 import { useAccount } from '../context/account';
@@ -16,6 +15,7 @@ import { Button } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
 import { requestConfirmation } from '../ui/dialog';
 import { EmptyState } from '../ui/EmptyState';
+import { Footnote } from '../ui/Footnote';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
 import { reportFailure } from '../ui/toast';
@@ -54,6 +54,7 @@ export function MonitorHistoryScreen(): ReactElement {
       <RowGroup>
         {sessions.map((session) => (
           <ListRow
+            hasChevron
             key={session.id}
             leading={
               <Badge {...STATUS_APPEARANCES[session.triggers > 0 ? 'playing' : 'listening']} />

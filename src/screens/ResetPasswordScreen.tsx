@@ -1,8 +1,10 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
 
 import { EmailField } from '../components/auth/EmailField';
 import { Screen } from '../components/common/Screen';
@@ -13,6 +15,7 @@ import { useSession } from '../context/session';
 import { resetPasswordFormSchema } from '../domain/account/accountForms';
 import { announceMessage } from '../ui/announce';
 import { AppText } from '../ui/AppText';
+import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
@@ -29,7 +32,7 @@ export function ResetPasswordScreen({ route }: StaticScreenProps<{ email: string
     defaultValues: route.params,
   });
   const submitForm = handleSubmit(({ email }) =>
-    action.run(async () => {
+    action.runRequest(async () => {
       await session.sendPasswordReset(email);
       setRecipient(email);
       announceMessage('Reset link requested');
@@ -61,8 +64,11 @@ export function ResetPasswordScreen({ route }: StaticScreenProps<{ email: string
       footer={<RequestButton action={action} label="Send reset link" onPress={submitForm} />}
     >
       <OfflineNotice purpose="reset your password" />
-      <Card className="gap-3">
-        <AppText>We will email you a link to choose a new password.</AppText>
+      <Card className="gap-4">
+        <View className="flex-row items-center gap-3">
+          <Badge icon={KeyRound} tone="accent" size={48} />
+          <AppText className="flex-1">We will email you a link to choose a new password.</AppText>
+        </View>
         <EmailField
           control={control}
           name="email"

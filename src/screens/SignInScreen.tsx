@@ -30,7 +30,7 @@ export function SignInScreen(): ReactElement {
     defaultValues: { email: end?.reason === 'expired' ? (end.email ?? '') : '', password: '' },
   });
   const submitForm = handleSubmit((credentials) =>
-    action.run(() => session.signInWithPassword(credentials)),
+    action.runRequest(() => session.signInWithPassword(credentials)),
   );
 
   return (

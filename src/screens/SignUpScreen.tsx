@@ -11,8 +11,8 @@ import { RequestButton } from '../components/request/RequestButton';
 import { useServerAction } from '../components/request/useServerAction';
 import { useSession } from '../context/session';
 import { MIN_PASSWORD_LENGTH, signUpFormSchema } from '../domain/account/accountForms';
-import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { Footnote } from '../ui/Footnote';
 
 export function SignUpScreen(): ReactElement {
   const session = useSession();
@@ -21,7 +21,7 @@ export function SignUpScreen(): ReactElement {
     resolver: valibotResolver(signUpFormSchema),
     defaultValues: { displayName: '', email: '', password: '' },
   });
-  const submitForm = handleSubmit((details) => action.run(() => session.signUp(details)));
+  const submitForm = handleSubmit((details) => action.runRequest(() => session.signUp(details)));
 
   return (
     <Screen
@@ -52,10 +52,10 @@ export function SignUpScreen(): ReactElement {
           onSubmitEditing={() => void submitForm()}
         />
       </Card>
-      <AppText variant="hint" className="px-4 text-center">
+      <Footnote icon="people-outline">
         Everyone in the family has their own account. If you were sent an invite code, you will
         enter it next.
-      </AppText>
+      </Footnote>
     </Screen>
   );
 }

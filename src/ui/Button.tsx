@@ -7,8 +7,10 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
-/** On a shorter screen, a full-width gold fill is a large enough share of it to cause glare. */
+/** On a shorter phone, a full-width gold fill is a large enough share of the screen to cause glare. */
 const MIN_HEIGHT_FOR_FILL = 750;
+const MAX_PHONE_WIDTH = 600;
+const MAX_LABEL_SCALE = 1.6;
 
 const LABEL_TONES = {
   filled: 'night',
@@ -63,8 +65,9 @@ export function Button({
   onPress,
   ...touchableProps
 }: ButtonProps): ReactElement {
-  const isShortScreen = useWindowDimensions().height < MIN_HEIGHT_FOR_FILL;
-  const variant = requestedVariant === 'filled' && isShortScreen ? 'subdued' : requestedVariant;
+  const { width, height } = useWindowDimensions();
+  const isShortPhone = height < MIN_HEIGHT_FOR_FILL && width <= MAX_PHONE_WIDTH;
+  const variant = requestedVariant === 'filled' && isShortPhone ? 'subdued' : requestedVariant;
   const tone = LABEL_TONES[variant];
   return (
     <Touchable
@@ -79,6 +82,7 @@ export function Button({
         variant={isCompact ? 'label' : 'value'}
         weight={variant === 'link' ? 'semibold' : 'bold'}
         tone={tone}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
         className="shrink text-center"
       >
         {label}

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 interface ListRowProps {
@@ -13,6 +14,7 @@ interface ListRowProps {
   detail?: string;
   /** A control of its own, outside the pressable area. */
   trailing?: ReactNode;
+  hasChevron?: boolean;
   onPress?: () => void;
 }
 
@@ -24,6 +26,7 @@ export function ListRow({
   leading,
   detail,
   trailing,
+  hasChevron = false,
   onPress,
 }: ListRowProps): ReactElement {
   const content = (
@@ -34,6 +37,7 @@ export function ListRow({
         {Boolean(subtitle) && <AppText variant="hint">{subtitle}</AppText>}
       </View>
       {detail !== undefined && <AppText variant="hint">{detail}</AppText>}
+      {hasChevron && <Icon name="chevron-forward" size={16} tone="muted" />}
     </>
   );
 

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -29,6 +29,8 @@ export function ScreenLayout({
   children,
 }: ScreenLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const [isOverflowing, setIsOverflowing] = useState(false);
+  const hasFooter = Boolean(footer);
   return (
     <View
       className={`flex-1 ${isDimmed ? 'bg-abyss' : 'bg-transparent'}`}
@@ -43,7 +45,10 @@ export function ScreenLayout({
         <View className={COLUMN_CLASSES}>{header}</View>
         <View className="flex-1">
           {isScrollable ? (
-            <FormScrollView contentClassName={`grow gap-3 pb-3 ${COLUMN_CLASSES}`}>
+            <FormScrollView
+              contentClassName={`grow gap-3 pb-3 ${COLUMN_CLASSES}`}
+              onOverflowChange={hasFooter ? setIsOverflowing : undefined}
+            >
               {children}
             </FormScrollView>
           ) : (
@@ -51,7 +56,12 @@ export function ScreenLayout({
           )}
           {overlay}
         </View>
-        {Boolean(footer) && <View className={`gap-2 pb-3 pt-2 ${COLUMN_CLASSES}`}>{footer}</View>}
+        {hasFooter && (
+          // The line marks the edge under which the content scrolls.
+          <View className={`border-t ${isOverflowing ? 'border-line' : 'border-transparent'}`}>
+            <View className={`gap-2 pb-3 pt-2 ${COLUMN_CLASSES}`}>{footer}</View>
+          </View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );

@@ -27,7 +27,7 @@ export function Slider({ label, valueText, ...rangeProps }: LabelledSliderProps)
       maximumTrackTintColor={COLORS.outline}
       thumbTintColor={COLORS.accent}
       tapToSeek
-      style={{ height: LAYOUT.touchTarget, flexGrow: 1 }}
+      style={{ height: LAYOUT.touchTarget }}
       {...rangeProps}
     />
   );
@@ -50,7 +50,6 @@ export function Slider({ label, valueText, ...rangeProps }: LabelledSliderProps)
       aria-valuetext={valueText}
       accessibilityActions={ADJUST_ACTIONS}
       onAccessibilityAction={adjustValue}
-      className="grow"
     >
       <View aria-hidden>{slider}</View>
     </View>

@@ -1,5 +1,5 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { MOTION_MS } from '../constants/tokens';
@@ -8,21 +8,9 @@ import { Icon } from './Icon';
 import { hideToast, useVisibleToast } from './toast';
 import { Touchable } from './Touchable';
 
-const SHORT_DURATION_MS = 3500;
-const LONG_DURATION_MS = 7000;
-
 /** Draws the current toast just above its own position in the layout. */
 export function ToastHost(): ReactElement | null {
   const toast = useVisibleToast();
-
-  useEffect(() => {
-    if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const durationMs = toast.action || toast.isError ? LONG_DURATION_MS : SHORT_DURATION_MS;
-    const timer = setTimeout(hideToast, durationMs);
-    return () => clearTimeout(timer);
-  }, [toast]);
-
   if (!toast) return null;
   const { message, isError, action } = toast;
 

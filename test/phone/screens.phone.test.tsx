@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { AppRegistry, BackHandler, Platform } from 'react-native';
 
 import { MINUTE_MS, SECOND_MS } from '../../src/domain/time/units';
@@ -172,6 +172,91 @@ describe('a stopwatch', () => {
     await launchSignedIn();
     await performAccessibilityAction(getButton('Sleep'), 'startStopwatch');
     expect(screen.getByTestId('last-sleep')).toHaveTextContent(/Asleep/);
+  });
+});
+
+test('a notification for the open editor does not stack a second one', async () => {
+  const { ports } = await launchSignedIn();
+  await pressButtons('Nursing', 'Start');
+  const [{ target }] = ports.notifier.displayed.values();
+  await runAndFlush(() => ports.notifier.emitTap(target));
+  await pressButtons('Save');
+  expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+});
+
+describe('Home', () => {
+  test('opens Reminders from the next feed', async () => {
+    await launchSignedIn();
+    await pressButtons(/^Next feed/);
+    expectTexts('Next-feed reminder');
+  });
+
+  test('opens Family from the owner’s list of babies', async () => {
+    await launchSignedIn();
+    await pressButtons('Mina, switch baby', 'Invite family');
+    expectTexts('Create invite code');
+  });
+
+  test('offers Awake in place of Stop during bedtime', async () => {
+    await launchSignedIn();
+    await pressButtons('Bedtime');
+    await openTab('Home');
+    expect(screen.getByLabelText('Stopwatch')).toContainElement(getButton('Awake'));
+    expect(screen.queryByRole('button', { name: 'Stop and save' })).toBeNull();
+  });
+});
+
+test('a toast keeps its timeout across a change of tab', async () => {
+  await launchSignedIn();
+  await logDiaper();
+  await runAndFlush(() => jest.advanceTimersByTime(4 * SECOND_MS));
+  await openTab('Sounds');
+  expectTexts('Undo');
+  await runAndFlush(() => jest.advanceTimersByTime(4 * SECOND_MS));
+  expect(screen.queryByText('Undo')).toBeNull();
+});
+
+test('the next editor does not offer Undo for the previous record', async () => {
+  await launchSignedIn();
+  await logDiaper();
+  expectTexts('Undo');
+  await pressButtons('Formula');
+  expect(screen.queryByText('Undo')).toBeNull();
+});
+
+describe('the unit switch of the editor', () => {
+  const selectUnit = (name: string) =>
+    runAndFlush(() => fireEvent.press(screen.getByRole('radio', { name })));
+
+  beforeEach(async () => {
+    await launchSignedIn();
+    await pressButtons('Formula');
+  });
+
+  test('converts the amount', async () => {
+    await enterText('Amount in ml', '130');
+    await selectUnit('oz');
+    expect(screen.getByLabelText('Amount in oz')).toHaveDisplayValue('4.4');
+  });
+
+  test('restores the typed amount when switched back', async () => {
+    await enterText('Amount in ml', '130');
+    await selectUnit('oz');
+    await selectUnit('ml');
+    expect(screen.getByLabelText('Amount in ml')).toHaveDisplayValue('130');
+  });
+
+  test('does not count as an unsaved change', async () => {
+    await selectUnit('oz');
+    await pressButtons('Back');
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  });
+
+  test('keeps a typed amount as an unsaved change', async () => {
+    await enterText('Amount in ml', '333');
+    await selectUnit('oz');
+    await pressButtons('Back');
+    expectTexts('Discard your changes?');
   });
 });
 

@@ -16,7 +16,7 @@ function ProviderButton({ provider }: { provider: SocialTokenProvider }): ReactE
       variant="outlined"
       icon={`logo-${provider.method}`}
       label={`Continue with ${SIGN_IN_METHOD_NAMES[provider.method]}`}
-      onPress={() => action.run(() => session.signInWithProvider(provider))}
+      onPress={() => action.runRequest(() => session.signInWithProvider(provider))}
     />
   );
 }

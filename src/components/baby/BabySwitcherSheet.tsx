@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useAccount } from '../../context/account';
+import { useActiveBaby } from '../../context/activeBaby';
 import { useBabies } from '../../context/babies';
 import { useDateFormatter } from '../../context/dateFormat';
 import { useToday } from '../../context/time';
@@ -16,6 +17,7 @@ import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Sheet } from '../../ui/Sheet';
+import { hideConfirmationToast } from '../../ui/toast';
 import { Touchable } from '../../ui/Touchable';
 import { Avatar } from '../family/Avatar';
 
@@ -66,16 +68,18 @@ export function BabySwitcherSheet({ isOpen, onClose }: BabySwitcherSheetProps): 
   const navigation = useNavigation();
   const account = useAccount();
   const { babies, activeBabyId } = useBabies();
+  const { role } = useActiveBaby();
 
   function selectBaby(baby: Baby): void {
     onClose();
+    hideConfirmationToast();
     account.babies.selectBaby(baby.id);
     announceMessage(`Now showing ${baby.name}`);
   }
 
-  function openAddBaby(): void {
+  function openScreen(name: 'AddBaby' | 'Family'): void {
     onClose();
-    navigation.navigate('AddBaby');
+    navigation.navigate(name);
   }
 
   return (
@@ -84,7 +88,21 @@ export function BabySwitcherSheet({ isOpen, onClose }: BabySwitcherSheetProps): 
       title="Your babies"
       onClose={onClose}
       footer={
-        <Button variant="tinted" icon="add" label="Add or join a baby" onPress={openAddBaby} />
+        <>
+          {role === 'owner' && (
+            <Button
+              icon="person-add-outline"
+              label="Invite family"
+              onPress={() => openScreen('Family')}
+            />
+          )}
+          <Button
+            variant="tinted"
+            icon="add"
+            label="Add or join a baby"
+            onPress={() => openScreen('AddBaby')}
+          />
+        </>
       }
     >
       <View role="radiogroup" aria-label="Baby" className="gap-2">

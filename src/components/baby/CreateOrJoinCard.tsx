@@ -39,10 +39,10 @@ export function CreateOrJoinCard({ babyForm, onAdded }: CreateOrJoinCardProps): 
   const joinAction = useServerAction();
 
   const createBaby = babyForm.handleSubmit((profile) =>
-    createAction.run(() => babies.createBaby(newBabyId, profile, displayName).then(onAdded)),
+    createAction.runRequest(() => babies.createBaby(newBabyId, profile, displayName).then(onAdded)),
   );
   const joinFamily = inviteForm.handleSubmit(({ code }) =>
-    joinAction.run(() => babies.joinWithInvite(code, displayName).then(onAdded)),
+    joinAction.runRequest(() => babies.joinWithInvite(code, displayName).then(onAdded)),
   );
 
   return (

@@ -31,7 +31,7 @@ export function DeleteBabyCard(): ReactElement {
       cancelLabel: 'Keep everything',
       isDestructive: true,
     });
-    if (isConfirmed) await action.run(deleteBaby);
+    if (isConfirmed) await action.runRequest(deleteBaby);
   }
 
   return (

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { useAccount } from '../../context/account';
 import { useActiveBaby } from '../../context/activeBaby';
@@ -9,10 +8,8 @@ import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { reportFailure, showToast } from '../../ui/toast';
 import { Touchable } from '../../ui/Touchable';
+import { useIsNarrowWindow } from '../../ui/windowSize';
 import { useStartStopwatch } from '../stopwatch/useStartStopwatch';
-
-/** In a narrower window the text would squeeze the baby's name beside it. */
-const MINIMUM_WIDTH_FOR_TEXT = 360;
 
 export function BedtimeButton(): ReactElement | null {
   const { bedtime } = useAccount();
@@ -20,7 +17,8 @@ export function BedtimeButton(): ReactElement | null {
   const navigation = useNavigation();
   const startStopwatch = useStartStopwatch();
   const isBedtimeRunning = useIsBedtimeRunning();
-  const { width } = useWindowDimensions();
+  // In a narrow window the text would truncate the baby's name beside it.
+  const hasText = !useIsNarrowWindow();
   if (isBedtimeRunning) return null;
 
   async function beginBedtime(): Promise<void> {
@@ -44,8 +42,8 @@ export function BedtimeButton(): ReactElement | null {
       }
     >
       <Icon name="moon-outline" size={18} tone="sleep" />
-      {width >= MINIMUM_WIDTH_FOR_TEXT && (
-        <AppText variant="small" weight="bold" tone="sleep">
+      {hasText && (
+        <AppText variant="small" weight="bold" tone="sleep" maxFontSizeMultiplier={1.15}>
           Bedtime
         </AppText>
       )}

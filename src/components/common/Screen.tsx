@@ -11,7 +11,7 @@ import { ScreenLayout, type ScreenLayoutProps } from '../../ui/ScreenLayout';
 import { ToastHost } from '../../ui/ToastHost';
 
 type ScreenProps = Omit<ScreenLayoutProps, 'hasBottomInset' | 'overlay'> &
-  Partial<Omit<ScreenHeaderProps, 'onBack'>>;
+  Partial<Pick<ScreenHeaderProps, 'title' | 'subtitle' | 'actions'>>;
 
 function FocusedToastHost(): ReactElement | null {
   return useIsFocused() ? <ToastHost /> : null;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { hasSection } from '../../domain/editor/editorLayouts';
@@ -6,9 +6,16 @@ import { Button } from '../../ui/Button';
 import { useStopwatchControls } from '../stopwatch/useStopwatchControls';
 import type { SectionProps } from './sectionProps';
 
-// Two equal buttons in a row, which wraps when large text no longer fits.
-const ROW_CLASSES = 'flex-row flex-wrap gap-2';
-const BUTTON_CLASSES = 'min-w-[48%] grow';
+const ROW_CLASSES = '-m-1 flex-row flex-wrap';
+
+/** Takes half of a row, or all of it when large text no longer fits. */
+function FooterButton(props: ComponentProps<typeof Button>): ReactElement {
+  return (
+    <View className="min-w-[49.9%] grow p-1">
+      <Button className="grow" {...props} />
+    </View>
+  );
+}
 
 interface EditorFooterProps extends SectionProps {
   onSave: () => void;
@@ -31,40 +38,25 @@ export function EditorFooter({
     <>
       {state !== 'idle' && (
         <View className={ROW_CLASSES}>
-          <Button variant="link" label="Discard" className={BUTTON_CLASSES} onPress={onDiscard} />
-          {state !== 'stopped' && (
-            <Button icon="stop" label="Stop" className={BUTTON_CLASSES} onPress={stopTiming} />
-          )}
+          <FooterButton variant="link" label="Discard" onPress={onDiscard} />
+          {state !== 'stopped' && <FooterButton icon="stop" label="Stop" onPress={stopTiming} />}
         </View>
       )}
       <View className={ROW_CLASSES}>
         {canStart && (
-          <Button
+          <FooterButton
             variant={isStartMain ? 'filled' : 'outlined'}
             icon={isStartMain ? 'play' : 'stopwatch-outline'}
             label="Start"
             accessibilityHint="Starts the stopwatch"
-            className={BUTTON_CLASSES}
             onPress={() => runStopwatch()}
           />
         )}
-        {state === 'running' && (
-          <Button icon="pause" label="Pause" className={BUTTON_CLASSES} onPress={pauseTiming} />
-        )}
+        {state === 'running' && <FooterButton icon="pause" label="Pause" onPress={pauseTiming} />}
         {(state === 'paused' || state === 'stopped') && (
-          <Button
-            icon="play"
-            label="Resume"
-            className={BUTTON_CLASSES}
-            onPress={() => runStopwatch()}
-          />
+          <FooterButton icon="play" label="Resume" onPress={() => runStopwatch()} />
         )}
-        <Button
-          variant={isStartMain ? 'outlined' : 'filled'}
-          label="Save"
-          className={BUTTON_CLASSES}
-          onPress={onSave}
-        />
+        <FooterButton variant={isStartMain ? 'outlined' : 'filled'} label="Save" onPress={onSave} />
       </View>
     </>
   );

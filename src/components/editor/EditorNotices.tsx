@@ -11,6 +11,7 @@ import type { EventType } from '../../domain/events/careEvent';
 import { EVENT_KIND_LABELS, getEventKind } from '../../domain/events/eventKinds';
 import { isForgotten } from '../../domain/stopwatch/plausibleDuration';
 import type { Stopwatch } from '../../domain/stopwatch/stopwatch';
+import { joinDetails } from '../../domain/totals/displayFormat';
 import { Notice } from '../../ui/Notice';
 import { DateTimeRow } from '../common/DateTimeRow';
 import type { EditorTiming } from './useEditorTiming';
@@ -34,7 +35,7 @@ export function DuplicateNotice({ type }: { type: EventType }): ReactElement | n
       severity="warning"
       icon="people-outline"
       title={`Just logged by ${getAuthorName(event.createdBy)}`}
-      message={`${details.filter(Boolean).join(' · ')}. Save yours if it is a different one.`}
+      message={`${joinDetails(details)}. Save yours if it is a different one.`}
     />
   );
 }

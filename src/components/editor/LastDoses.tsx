@@ -7,6 +7,7 @@ import { useNow } from '../../context/time';
 import type { DoseEvent } from '../../domain/medication/lastDoses';
 import { formatTimeAgo } from '../../domain/time/duration';
 import { DAY_MS } from '../../domain/time/units';
+import { joinDetails } from '../../domain/totals/displayFormat';
 import { AppText } from '../../ui/AppText';
 import { ListRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
@@ -24,7 +25,7 @@ export function LastDoseNotice({ lastDose }: { lastDose: DoseEvent }): ReactElem
       severity={now - startAt < DAY_MS ? 'warning' : 'info'}
       icon="time-outline"
       title={`Given ${formatTimeAgo(now - startAt)} by ${getAuthorName(createdBy)}`}
-      message={[formatDayAndTime(startAt, now), dose].filter(Boolean).join(' · ')}
+      message={joinDetails([formatDayAndTime(startAt, now), dose])}
     />
   );
 }
@@ -46,12 +47,14 @@ export function RecentMedicines({
       <AppText variant="overline">Recently given</AppText>
       {lastDoses.slice(0, MAX_ROW_COUNT).map(({ id, medicineName, dose, startAt, createdBy }) => (
         <ListRow
+          hasChevron
           key={id}
           leading={<EventBadge kind="medication" />}
           title={medicineName}
-          subtitle={[dose, `${formatTimeAgo(now - startAt)} by ${getAuthorName(createdBy)}`]
-            .filter(Boolean)
-            .join(' · ')}
+          subtitle={joinDetails([
+            dose,
+            `${formatTimeAgo(now - startAt)} by ${getAuthorName(createdBy)}`,
+          ])}
           onPress={() => onSelect(medicineName)}
         />
       ))}

@@ -40,7 +40,7 @@ export function MedicineSection({ editor: { source, isSaved, form } }: SectionPr
           control={control}
           name="medicineName"
           label="Medicine"
-          placeholder="Name of the medicine"
+          placeholder="Medicine name"
           autoCorrect={false}
           enterKeyHint="next"
           submitBehavior="submit"
@@ -68,7 +68,7 @@ export function MedicineSection({ editor: { source, isSaved, form } }: SectionPr
           control={control}
           name="dose"
           label="Dose"
-          placeholder="How much was given"
+          placeholder="Amount given"
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="done"

@@ -2,10 +2,11 @@ import { useController } from 'react-hook-form';
 
 import { useStopwatchService } from '../../context/stopwatch';
 import { EDITOR_LAYOUTS } from '../../domain/editor/editorLayouts';
-import { floorToMinute, resolvePickedEnd, resolvePickedTime } from '../../domain/editor/pickedTime';
+import { resolvePickedEnd, resolvePickedTime } from '../../domain/editor/pickedTime';
 import { findStopwatchStartError } from '../../domain/editor/timeRules';
 import type { NursingSide } from '../../domain/events/careEvent';
 import { getStoredSpan, type Stopwatch } from '../../domain/stopwatch/stopwatch';
+import { floorToMinute } from '../../domain/time/minutes';
 import { reportFailure } from '../../ui/toast';
 import { useStartStopwatch } from '../stopwatch/useStartStopwatch';
 import { useStopwatchControls } from '../stopwatch/useStopwatchControls';

@@ -43,7 +43,7 @@ export function InviteCard(): ReactElement {
         variant={hasValidInvite ? 'link' : 'filled'}
         icon={hasValidInvite ? undefined : 'person-add-outline'}
         label={hasValidInvite ? 'Create another code' : 'Create invite code'}
-        onPress={() => action.run(createInvite)}
+        onPress={() => action.runRequest(createInvite)}
       />
     </Card>
   );

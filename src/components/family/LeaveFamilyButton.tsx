@@ -32,7 +32,7 @@ export function LeaveFamilyButton(): ReactElement {
       confirmLabel: 'Leave',
       isDestructive: true,
     });
-    if (isConfirmed) await action.run(leaveFamily);
+    if (isConfirmed) await action.runRequest(leaveFamily);
   }
 
   return (

@@ -25,7 +25,7 @@ export function MemberList(): ReactElement {
 
   function removeMember(member: Membership): Promise<void> {
     setRemovalTarget(member);
-    return action.run(async () => {
+    return action.runRequest(async () => {
       await babies.removeMember(baby.id, member.userId);
       showToast({ message: `${member.displayName} was removed` });
     });

@@ -19,6 +19,7 @@ export function AppointmentCard(): ReactElement | null {
   return (
     <Card padding="horizontal">
       <ListRow
+        hasChevron
         leading={<EventBadge kind="doctor" />}
         title="Upcoming doctor’s visit"
         subtitle={formatDayAndTime(appointment.startAt, now)}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -8,11 +9,15 @@ import type { RhythmHistory } from '../../domain/estimates/rhythmHistory';
 import { formatDuration } from '../../domain/time/duration';
 import { MINUTE_MS } from '../../domain/time/units';
 import { AppText } from '../../ui/AppText';
+import { Icon } from '../../ui/Icon';
+import { Touchable } from '../../ui/Touchable';
 
 const GAP_LABELS: Record<FeedMethod, string> = {
   recentFeeds: 'about every',
   dailyPattern: 'usual gap now',
 };
+
+const ROW_CLASSES = 'flex-row flex-wrap items-center justify-between gap-x-3';
 
 /** Compares whole clock minutes, so the text agrees with the time shown beside it. */
 function formatCountdown(expectedAt: number, now: number): string {
@@ -23,24 +28,38 @@ function formatCountdown(expectedAt: number, now: number): string {
 }
 
 export function NextFeed({ history, now }: { history: RhythmHistory; now: number }): ReactElement {
+  const navigation = useNavigation();
   const { formatTime } = useDateFormatter();
-  const { feedMethod } = useReminderSettings();
+  const { feedMethod, feedOn } = useReminderSettings();
   const estimate = estimateNextFeed(feedMethod, history, now);
 
   return (
-    <View accessible testID="next-feed">
-      <AppText variant="overline">Next feed</AppText>
+    <Touchable
+      testID="next-feed"
+      accessibilityHint="Opens Reminders"
+      onPress={() => navigation.navigate('Reminders')}
+    >
+      <View className={ROW_CLASSES}>
+        <View className="flex-row items-center gap-1.5">
+          <AppText variant="overline">Next feed</AppText>
+          <Icon
+            name={feedOn ? 'notifications' : 'notifications-off-outline'}
+            size={14}
+            tone={feedOn ? 'accent' : 'muted'}
+          />
+        </View>
+        {estimate && (
+          <AppText variant="hint">
+            {GAP_LABELS[feedMethod]} {formatDuration(estimate.gapMs)}
+          </AppText>
+        )}
+      </View>
       {estimate ? (
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className={ROW_CLASSES}>
           <AppText variant="hero">{formatTime(estimate.expectedAt)}</AppText>
-          <View className="items-end">
-            <AppText variant="label" tone="accent">
-              {formatCountdown(estimate.expectedAt, now)}
-            </AppText>
-            <AppText variant="hint">
-              {GAP_LABELS[feedMethod]} {formatDuration(estimate.gapMs)}
-            </AppText>
-          </View>
+          <AppText variant="label" tone="accent">
+            {formatCountdown(estimate.expectedAt, now)}
+          </AppText>
         </View>
       ) : (
         <>
@@ -48,6 +67,6 @@ export function NextFeed({ history, now }: { history: RhythmHistory; now: number
           <AppText variant="hint">Log three feeds to see an estimate.</AppText>
         </>
       )}
-    </View>
+    </Touchable>
   );
 }

@@ -44,7 +44,7 @@ export function LevelMeter({ isVisible }: { isVisible: boolean }): ReactElement 
   return (
     <View accessible role="img" aria-label={`Room level, ${side} the threshold`}>
       <AppText variant="hint" className="text-right">
-        Above the line is loud enough to check
+        Sounds above the line are checked
       </AppText>
       <Svg
         viewBox={`0 0 ${WIDTH} ${HEIGHT}`}

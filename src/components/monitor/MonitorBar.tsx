@@ -4,9 +4,8 @@ import type { ReactElement } from 'react';
 import { useDateFormatter } from '../../context/dateFormat';
 import { useMonitorStatus } from '../../context/monitor';
 import { describeStatus } from '../../domain/monitor/statusText';
-import { AppText } from '../../ui/AppText';
 import { Badge } from '../../ui/Badge';
-import { SlimBar } from '../../ui/SlimBar';
+import { SlimBar, SlimBarText } from '../../ui/SlimBar';
 import { STATUS_APPEARANCES } from './statusAppearance';
 
 export function MonitorBar(): ReactElement | null {
@@ -18,16 +17,12 @@ export function MonitorBar(): ReactElement | null {
 
   return (
     <SlimBar
-      label={`Cry monitor: ${title}`}
+      hint="Opens the cry monitor"
       onPress={() => navigation.navigate('Tabs', { screen: 'Monitor' })}
     >
       <Badge {...appearance} size={28} />
-      <AppText variant="small" numberOfLines={1} className="flex-1">
-        Cry monitor
-      </AppText>
-      <AppText variant="small" tone={appearance.tone}>
-        {title}
-      </AppText>
+      <SlimBarText className="flex-1">Cry monitor</SlimBarText>
+      <SlimBarText tone={appearance.tone}>{title}</SlimBarText>
     </SlimBar>
   );
 }

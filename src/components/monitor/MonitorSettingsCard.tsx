@@ -1,15 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { useAccount } from '../../context/account';
 import { useMonitorSettings } from '../../context/monitor';
 import { PLAY_MINUTES } from '../../domain/monitor/monitorSettings';
 import { RowGroup } from '../../ui/Card';
+import { FieldRow } from '../../ui/FieldRow';
+import { SliderRow } from '../../ui/SliderRow';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { SensitivitySlider } from './SensitivitySlider';
-import { SliderRow } from './SliderRow';
 import { SoundRow } from './SoundRow';
 
 export function MonitorSettingsCard(): ReactElement {
+  const navigation = useNavigation();
   const { monitor } = useAccount();
   const { soundId, playMin, isRecogniserOn } = useMonitorSettings();
   return (
@@ -39,6 +42,11 @@ export function MonitorSettingsCard(): ReactElement {
         }
         value={isRecogniserOn}
         onChange={(isOn) => monitor.updateSettings({ isRecogniserOn: isOn })}
+      />
+      <FieldRow
+        label="Test the room"
+        hint="Check placement and volume"
+        onPress={() => navigation.navigate('RoomTest')}
       />
     </RowGroup>
   );

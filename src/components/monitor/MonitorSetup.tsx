@@ -2,19 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { useActiveBaby } from '../../context/activeBaby';
-import { useMonitorSnapshot } from '../../context/monitor';
+import { useIsBedtimeRunning, useMonitorSnapshot } from '../../context/monitor';
 import { Button, IconButton } from '../../ui/Button';
-import { RowGroup } from '../../ui/Card';
-import { FieldRow } from '../../ui/FieldRow';
+import { Footnote } from '../../ui/Footnote';
+import { useIsShortWindow } from '../../ui/windowSize';
 import { BedtimeCard } from '../bedtime/BedtimeCard';
 import { BedtimeSettingsCard } from '../bedtime/BedtimeSettingsCard';
 import { Screen } from '../common/Screen';
-import { Footnote, SupervisionFootnote } from './Footnote';
 import { MicrophoneNotice } from './MicrophoneNotice';
 import { MonitorSettingsCard } from './MonitorSettingsCard';
 import { STATUS_APPEARANCES } from './statusAppearance';
 import { StatusEmblem } from './StatusEmblem';
-import { useIsShortWindow } from './useIsShortWindow';
+import { SupervisionFootnote } from './SupervisionFootnote';
 import { useStartMonitor } from './useStartMonitor';
 
 export function MonitorSetup(): ReactElement {
@@ -23,6 +22,7 @@ export function MonitorSetup(): ReactElement {
   const isMicrophoneDenied = useMonitorSnapshot((snapshot) => snapshot.isMicrophoneDenied);
   // On a small or full screen, the emblem would hide the settings and a filled button would glare.
   const isCompact = useIsShortWindow() || isMicrophoneDenied;
+  const isBedtimeRunning = useIsBedtimeRunning();
   const startMonitor = useStartMonitor();
 
   return (
@@ -40,7 +40,7 @@ export function MonitorSetup(): ReactElement {
       }
       footer={
         <Button
-          variant={isCompact ? 'tinted' : 'filled'}
+          variant={isCompact ? 'subdued' : 'filled'}
           icon="play-outline"
           label="Start monitor"
           onPress={startMonitor}
@@ -49,20 +49,12 @@ export function MonitorSetup(): ReactElement {
     >
       {isMicrophoneDenied && <MicrophoneNotice />}
       {!isCompact && <StatusEmblem {...STATUS_APPEARANCES.listening} size={136} />}
-      <BedtimeCard />
+      {isBedtimeRunning && <BedtimeCard />}
       <MonitorSettingsCard />
       <Footnote icon="shield-checkmark-outline" tone="diaper">
         Checked on this phone. No sound is saved or sent.
       </Footnote>
       <SupervisionFootnote />
-      <RowGroup>
-        <FieldRow
-          icon="pulse-outline"
-          label="Test the room"
-          hint="Check placement and volume"
-          onPress={() => navigation.navigate('RoomTest')}
-        />
-      </RowGroup>
       <BedtimeSettingsCard />
     </Screen>
   );

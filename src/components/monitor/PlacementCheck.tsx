@@ -10,13 +10,13 @@ import { describeStatus, VERDICT_LABELS } from '../../domain/monitor/statusText'
 import { announceMessage } from '../../ui/announce';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
+import { Footnote } from '../../ui/Footnote';
 import { reportFailure } from '../../ui/toast';
-import { Footnote } from './Footnote';
 import { LevelMeter } from './LevelMeter';
 import { SensitivitySlider } from './SensitivitySlider';
 
 /** True once a sound has passed the threshold at the current sensitivity. */
-function useWasSoundHeard(): boolean {
+function useWasSoundDetected(): boolean {
   const { monitor } = useAccount();
   const { sensitivity } = useMonitorSettings();
   const [confirmedSensitivity, setConfirmedSensitivity] = useState<Sensitivity | null>(null);
@@ -45,7 +45,7 @@ function useRoomTestText(): string {
 /** Runs the room test while it is mounted. */
 export function PlacementCheck(): ReactElement {
   const { monitor } = useAccount();
-  const wasSoundHeard = useWasSoundHeard();
+  const wasSoundDetected = useWasSoundDetected();
   const statusText = useRoomTestText();
 
   useEffect(() => {
@@ -54,8 +54,8 @@ export function PlacementCheck(): ReactElement {
   }, [monitor]);
 
   useEffect(() => {
-    if (wasSoundHeard) announceMessage('The monitor heard that');
-  }, [wasSoundHeard]);
+    if (wasSoundDetected) announceMessage('The monitor heard that');
+  }, [wasSoundDetected]);
 
   return (
     <Card padding="horizontal" className="gap-2 pb-1 pt-4">
@@ -70,7 +70,7 @@ export function PlacementCheck(): ReactElement {
         {statusText}
       </AppText>
       <LevelMeter isVisible />
-      {wasSoundHeard ? (
+      {wasSoundDetected ? (
         <Footnote icon="checkmark-circle" tone="diaper">
           Heard it. Sound from there is loud enough.
         </Footnote>

@@ -8,12 +8,13 @@ import { useNow } from '../../context/time';
 import type { MonitorSession } from '../../domain/monitor/monitorSession';
 import { formatDuration } from '../../domain/time/duration';
 import { MINUTE_MS } from '../../domain/time/units';
+import { Footnote } from '../../ui/Footnote';
 import { Screen } from '../common/Screen';
 import { DimOverlay } from './DimOverlay';
-import { Footnote, SupervisionFootnote } from './Footnote';
 import { SessionControls } from './SessionControls';
 import { SessionEventList } from './SessionEventList';
 import { StatusPanel } from './StatusPanel';
+import { SupervisionFootnote } from './SupervisionFootnote';
 import { useIdleTimeout } from './useIdleTimeout';
 
 interface RunningMonitorProps {
@@ -30,7 +31,7 @@ export function RunningMonitor({ session }: RunningMonitorProps): ReactElement {
   const elapsedMs = useNow() - session.startedAt;
   const startText = `Since ${useDateFormatter().formatTime(session.startedAt)}`;
 
-  /** Sees every touch first, and claims none. */
+  /** Runs in the capture phase of every touch, and never becomes the responder. */
   function observeTouch(): boolean {
     reportTouch();
     return false;

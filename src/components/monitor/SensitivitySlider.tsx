@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useAccount } from '../../context/account';
 import { useMonitorSettings } from '../../context/monitor';
 import { SENSITIVITIES, type Sensitivity } from '../../domain/cry/sensitivity';
-import { SliderRow } from './SliderRow';
+import { SliderRow } from '../../ui/SliderRow';
 
 const SENSITIVITY_LABELS: Record<Sensitivity, string> = {
   low: 'Low',

@@ -7,19 +7,9 @@ import { summariseSession } from '../../domain/monitor/sessionSummary';
 import { formatDuration } from '../../domain/time/duration';
 import { AppText } from '../../ui/AppText';
 import { Card, Divider } from '../../ui/Card';
+import { Figure } from '../../ui/Figure';
 import { Notice } from '../../ui/Notice';
 import { SessionEventList } from './SessionEventList';
-
-function Figure({ value, label }: { value: string; label: string }): ReactElement {
-  return (
-    <View accessible className="grow items-center">
-      <AppText variant="heading">{value}</AppText>
-      <AppText variant="hint" className="text-center">
-        {label}
-      </AppText>
-    </View>
-  );
-}
 
 export function SessionSummary({ session }: { session: MonitorSession }): ReactElement {
   const { formatTime } = useDateFormatter();
@@ -35,7 +25,7 @@ export function SessionSummary({ session }: { session: MonitorSession }): ReactE
         />
       )}
       <Card className="gap-3">
-        <View accessible className="items-center">
+        <View accessible>
           <AppText variant="overline">Monitored for</AppText>
           <AppText variant="hero">{formatDuration(durationMs)}</AppText>
           <AppText tone="muted">
@@ -48,13 +38,10 @@ export function SessionSummary({ session }: { session: MonitorSession }): ReactE
           )}
         </View>
         <Divider />
-        <View className="flex-row flex-wrap gap-2">
-          <Figure value={String(cryCount)} label={cryCount === 1 ? 'Cry' : 'Cries'} />
-          <Figure
-            value={String(lullabyCount)}
-            label={lullabyCount === 1 ? 'Lullaby' : 'Lullabies'}
-          />
-          {cryCount > 0 && <Figure value={quietAfterwards} label="Quiet afterwards" />}
+        <View className="flex-row gap-1">
+          <Figure tone="health" label="Cries" value={String(cryCount)} />
+          <Figure tone="accent" label="Lullabies" value={String(lullabyCount)} />
+          {cryCount > 0 && <Figure tone="diaper" label="Quiet after" value={quietAfterwards} />}
         </View>
       </Card>
       <SessionEventList title="What happened" session={session} />

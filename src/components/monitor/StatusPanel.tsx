@@ -7,12 +7,12 @@ import type { MonitorStatus } from '../../domain/monitor/monitorState';
 import { describeStatus } from '../../domain/monitor/statusText';
 import { announceMessage } from '../../ui/announce';
 import { Button } from '../../ui/Button';
+import { useIsShortWindow } from '../../ui/windowSize';
 import { MicrophoneNotice } from './MicrophoneNotice';
 import { STATUS_APPEARANCES } from './statusAppearance';
 import { StatusEmblem } from './StatusEmblem';
 import { StatusHeadline } from './StatusHeadline';
 import { StatusReadout } from './StatusReadout';
-import { useIsShortWindow } from './useIsShortWindow';
 
 interface StatusPanelProps {
   status: MonitorStatus;

@@ -11,7 +11,7 @@ export function OpenRecorderButton(): ReactElement {
   return (
     <Touchable
       onPress={() => navigation.navigate('Recorder')}
-      className="min-h-touch items-center justify-center rounded-card border border-outline px-2.5 py-1.5"
+      className="min-h-touch items-center justify-center rounded-card border border-outline px-2.5 py-0.5"
     >
       <Icon name="mic-outline" />
       <AppText variant="tiny">Record voice</AppText>

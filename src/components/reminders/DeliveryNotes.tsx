@@ -4,8 +4,8 @@ import { APP_NAME } from '../../constants/branding';
 import { usePorts } from '../../context/app';
 import { RowGroup } from '../../ui/Card';
 import { FieldRow } from '../../ui/FieldRow';
+import { Footnote } from '../../ui/Footnote';
 import { reportFailure } from '../../ui/toast';
-import { Footnote } from '../monitor/Footnote';
 
 /** What this platform needs in order to deliver reminders on time. */
 export function DeliveryNotes(): ReactElement {

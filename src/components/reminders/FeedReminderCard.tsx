@@ -8,7 +8,7 @@ import { estimateNextFeed } from '../../domain/estimates/nextFeed';
 import { toRhythmHistory } from '../../domain/estimates/rhythmHistory';
 import { MAX_FEED_LEAD_MIN } from '../../domain/reminders/reminderSettings';
 import { RowGroup } from '../../ui/Card';
-import { SliderRow } from '../monitor/SliderRow';
+import { SliderRow } from '../../ui/SliderRow';
 import { FeedMethodPicker } from './FeedMethodPicker';
 import { ReminderSwitch } from './ReminderSwitch';
 import { useUpdateReminderSettings } from './useUpdateReminderSettings';

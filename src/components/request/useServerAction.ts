@@ -15,7 +15,7 @@ type RequestState =
 export interface ServerAction {
   state: RequestState;
   /** Tracks `request` in `state` and never rejects. A later call supersedes an earlier one. */
-  run: (request: () => Promise<unknown>) => Promise<void>;
+  runRequest: (request: () => Promise<unknown>) => Promise<void>;
 }
 
 function toFailedState(error: unknown): RequestState {
@@ -43,7 +43,7 @@ export function useServerAction(): ServerAction {
   const [state, setState] = useState<RequestState>({ status: 'idle' });
   const attemptCount = useRef(0);
 
-  async function run(request: () => Promise<unknown>): Promise<void> {
+  async function runRequest(request: () => Promise<unknown>): Promise<void> {
     attemptCount.current += 1;
     const attempt = attemptCount.current;
     function setStateIfLatest(nextState: RequestState): void {
@@ -63,5 +63,5 @@ export function useServerAction(): ServerAction {
     }
   }
 
-  return { state, run };
+  return { state, runRequest };
 }

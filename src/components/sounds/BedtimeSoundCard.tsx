@@ -16,7 +16,7 @@ import { SoundThumbnail } from './artwork/SoundArtwork';
 import { SoundPickerSheet } from './SoundPickerSheet';
 import { useSoundToggle } from './useSoundToggle';
 
-const ROW_CLASSES = 'flex-1 flex-row items-center gap-3 py-3 pl-3';
+const ROW_CLASSES = 'flex-1 flex-row items-center gap-2.5 py-3 pl-3';
 
 function BedtimeSoundButton({
   soundId,
@@ -70,10 +70,10 @@ export function BedtimeSoundCard(): ReactElement {
     <Card padding="none" isHighlighted={soundId !== null} className="flex-row items-center">
       {soundId === null ? (
         <Touchable onPress={openPicker} className={`${ROW_CLASSES} pr-3`}>
-          <Badge icon={MoonStar} tone="sleep" />
+          <Badge icon={MoonStar} tone="sleep" size={36} />
           <View className="flex-1">
             <AppText variant="label">Choose a bedtime sound</AppText>
-            <AppText variant="hint">The same sound each night helps</AppText>
+            <AppText variant="hint">The same one each night helps</AppText>
           </View>
           <Icon name="chevron-down" size={16} tone="muted" />
         </Touchable>

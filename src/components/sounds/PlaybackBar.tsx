@@ -5,9 +5,8 @@ import { View } from 'react-native';
 import { useAccount } from '../../context/account';
 import { useCurrentPlayback, useSound } from '../../context/playback';
 import type { Playback } from '../../services/playback/playbackState';
-import { AppText } from '../../ui/AppText';
 import { IconButton } from '../../ui/Button';
-import { SlimBar } from '../../ui/SlimBar';
+import { SlimBar, SlimBarText } from '../../ui/SlimBar';
 import { SoundThumbnail } from './artwork/SoundArtwork';
 import { usePlaybackStatusText } from './PlaybackStatusText';
 
@@ -19,7 +18,7 @@ function ActivePlaybackBar({ current }: { current: Playback }): ReactElement {
 
   return (
     <SlimBar
-      label={`${sound.title}, ${statusText}. Open Sleep sounds`}
+      hint="Opens Sleep sounds"
       onPress={() => navigation.navigate('Tabs', { screen: 'Sounds' })}
       actions={
         <>
@@ -40,12 +39,10 @@ function ActivePlaybackBar({ current }: { current: Playback }): ReactElement {
         </>
       }
     >
-      <SoundThumbnail sound={sound} size={32} />
+      <SoundThumbnail sound={sound} size={28} />
       <View className="flex-1">
-        <AppText variant="small" numberOfLines={1}>
-          {sound.title}
-        </AppText>
-        <AppText variant="hint">{statusText}</AppText>
+        <SlimBarText>{sound.title}</SlimBarText>
+        <SlimBarText variant="hint">{statusText}</SlimBarText>
       </View>
     </SlimBar>
   );

@@ -12,15 +12,17 @@ export function VolumeControl(): ReactElement {
   return (
     <View className="flex-row items-center gap-2">
       <Icon name="volume-low-outline" tone="muted" />
-      <Slider
-        label="Volume"
-        valueText={`${volumePercent}%`}
-        minimumValue={0}
-        maximumValue={100}
-        step={5}
-        value={volumePercent}
-        onValueChange={(percent) => playback.setVolume(percent / 100)}
-      />
+      <View className="flex-1">
+        <Slider
+          label="Volume"
+          valueText={`${volumePercent}%`}
+          minimumValue={0}
+          maximumValue={100}
+          step={5}
+          value={volumePercent}
+          onValueChange={(percent) => playback.setVolume(percent / 100)}
+        />
+      </View>
       <Icon name="volume-high-outline" tone="muted" />
     </View>
   );

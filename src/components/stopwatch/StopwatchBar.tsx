@@ -4,8 +4,7 @@ import type { ReactElement } from 'react';
 import { useDateFormatter } from '../../context/dateFormat';
 import { useStopwatch } from '../../context/stopwatch';
 import { formatStopwatchCaption } from '../../domain/stopwatch/stopwatchCaption';
-import { AppText } from '../../ui/AppText';
-import { SlimBar } from '../../ui/SlimBar';
+import { SlimBar, SlimBarText } from '../../ui/SlimBar';
 import { EventBadge } from '../events/EventBadge';
 import { ElapsedTime } from './ElapsedTime';
 import { PauseToggle } from './PauseToggle';
@@ -15,21 +14,18 @@ export function StopwatchBar(): ReactElement | null {
   const navigation = useNavigation();
   const formatter = useDateFormatter();
   if (!stopwatch) return null;
-  const caption = formatStopwatchCaption(stopwatch, formatter);
 
   return (
     <SlimBar
-      label={`${caption}. Open the stopwatch`}
+      hint="Opens the stopwatch"
       onPress={() => navigation.navigate('EventEditor', { kind: stopwatch.kind })}
       actions={<PauseToggle variant="link" isRunning={stopwatch.state === 'running'} />}
     >
       <EventBadge kind={stopwatch.kind} size={28} />
-      <AppText variant="small" numberOfLines={1} className="flex-1">
-        {caption}
-      </AppText>
-      <AppText variant="label" className="tabular-nums">
+      <SlimBarText className="flex-1">{formatStopwatchCaption(stopwatch, formatter)}</SlimBarText>
+      <SlimBarText variant="label" className="tabular-nums">
         <ElapsedTime stopwatch={stopwatch} />
-      </AppText>
+      </SlimBarText>
     </SlimBar>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useDateFormatter } from '../../context/dateFormat';
@@ -13,6 +13,7 @@ import { AppText } from '../../ui/AppText';
 import { IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Touchable } from '../../ui/Touchable';
+import { useIsNarrowWindow } from '../../ui/windowSize';
 import { EventBadge } from '../events/EventBadge';
 import { ElapsedTime } from './ElapsedTime';
 import { PauseToggle } from './PauseToggle';
@@ -29,12 +30,18 @@ function ForgottenHint({ stopwatch }: { stopwatch: Stopwatch }): ReactElement | 
   );
 }
 
-export function StopwatchCard(): ReactElement | null {
+interface StopwatchCardProps extends PropsWithChildren {
+  /** Replaces the button that stops and saves. */
+  finishButton?: ReactElement;
+}
+
+export function StopwatchCard({ finishButton, children }: StopwatchCardProps): ReactElement | null {
   const stopwatch = useStopwatch();
   const navigation = useNavigation();
   const formatter = useDateFormatter();
   const finishStopwatch = useFinishStopwatch();
   const { resumeTiming } = useStopwatchControls();
+  const isNarrowWindow = useIsNarrowWindow();
   if (!stopwatch) return null;
   const { kind, state } = stopwatch;
 
@@ -46,9 +53,11 @@ export function StopwatchCard(): ReactElement | null {
           className="min-h-touch flex-1 flex-row items-center gap-2.5"
           onPress={() => navigation.navigate('EventEditor', { kind })}
         >
-          <EventBadge kind={kind} />
+          {!isNarrowWindow && <EventBadge kind={kind} />}
           <View className="flex-1">
-            <AppText variant="hint">{formatStopwatchCaption(stopwatch, formatter)}</AppText>
+            <AppText variant="hint" maxFontSizeMultiplier={1.4}>
+              {formatStopwatchCaption(stopwatch, formatter)}
+            </AppText>
             <AppText
               variant="heading"
               tone={state === 'running' ? 'ink' : 'muted'}
@@ -62,12 +71,14 @@ export function StopwatchCard(): ReactElement | null {
           </View>
         </Touchable>
         <PauseToggle isRunning={state === 'running'} />
-        <IconButton
-          variant="filled"
-          icon={state === 'stopped' ? 'checkmark' : 'stop'}
-          label={state === 'stopped' ? 'Save stopwatch' : 'Stop and save'}
-          onPress={() => void finishStopwatch()}
-        />
+        {finishButton ?? (
+          <IconButton
+            variant="filled"
+            icon={state === 'stopped' ? 'checkmark' : 'stop'}
+            label={state === 'stopped' ? 'Save stopwatch' : 'Stop and save'}
+            onPress={() => void finishStopwatch()}
+          />
+        )}
       </View>
       {kind === 'nursing' && (
         <View className="flex-row gap-2">
@@ -83,6 +94,7 @@ export function StopwatchCard(): ReactElement | null {
         </View>
       )}
       {state !== 'stopped' && <ForgottenHint stopwatch={stopwatch} />}
+      {children}
     </Card>
   );
 }

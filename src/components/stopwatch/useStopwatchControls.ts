@@ -16,18 +16,18 @@ export function useStopwatchControls(): StopwatchControls {
   const { haptics } = usePorts();
   const service = useStopwatchService();
 
-  function giveFeedback(change: Promise<void>, announcement: string): void {
+  function reportTransition(change: Promise<void>, announcement: string): void {
     haptics.playTap();
     reportFailure(change.then(() => announceMessage(announcement)));
   }
 
   return {
-    pauseTiming: () => giveFeedback(service.pauseTiming(), 'Stopwatch paused'),
+    pauseTiming: () => reportTransition(service.pauseTiming(), 'Stopwatch paused'),
     resumeTiming: (side) =>
-      giveFeedback(
+      reportTransition(
         service.resumeTiming(side),
         side ? `${BREAST_SIDE_LABELS[side]} side running` : 'Stopwatch running',
       ),
-    stopTiming: () => giveFeedback(service.stopTiming(), 'Stopwatch stopped'),
+    stopTiming: () => reportTransition(service.stopTiming(), 'Stopwatch stopped'),
   };
 }

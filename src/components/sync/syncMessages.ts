@@ -8,7 +8,7 @@ const REFUSAL_REASONS: Record<RefusedEdit['reason'], string> = {
   invalid: 'Its details could not be accepted. Please enter it again.',
 };
 
-/** Returns null when there is nothing worth telling, as while an edit is sent on a working link. */
+/** Returns null when no status needs to be shown, as while an edit is sent online. */
 export function describeSyncStatus(status: SyncStatus): string | null {
   const { connection, hasRecentEvents, pendingEditCount, pendingImportCount } = status;
   const imports = formatCount(pendingImportCount, 'imported record');

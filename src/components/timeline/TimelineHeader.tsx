@@ -1,15 +1,12 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useDateFormatter } from '../../context/dateFormat';
 import { shiftDay } from '../../domain/time/calendarDay';
 import { describeSelectedDay } from '../../domain/timeline/calendarDays';
 import { joinDetails } from '../../domain/totals/displayFormat';
 import { announceMessage } from '../../ui/announce';
-import { AppText } from '../../ui/AppText';
 import { IconButton } from '../../ui/Button';
-import { Icon } from '../../ui/Icon';
-import { Touchable } from '../../ui/Touchable';
+import { ScreenHeader } from '../../ui/ScreenHeader';
 import type { DaySelection } from './daySelection';
 import { useDistinguishingName } from './useDistinguishingName';
 
@@ -36,29 +33,16 @@ export function TimelineHeader({
   }
 
   return (
-    <View className="pb-2 pt-2.5">
-      <View className="flex-row items-center gap-2">
-        <Touchable
-          aria-label={`${title}, choose a date`}
-          aria-expanded={isMonthOpen}
-          onPress={onToggleMonth}
-          className="min-h-touch flex-1 flex-row items-center gap-1.5"
-        >
-          <AppText
-            variant="title"
-            role="heading"
-            numberOfLines={1}
-
-            className="shrink"
-          >
-            {title}
-          </AppText>
-          <Icon name={isMonthOpen ? 'chevron-up' : 'chevron-down'} size={16} tone="muted" />
-        </Touchable>
-        <IconButton icon="chevron-back" label="Previous day" onPress={() => stepDay(-1)} />
-        <IconButton icon="chevron-forward" label="Next day" onPress={() => stepDay(1)} />
-      </View>
-      <AppText tone="muted">{joinDetails([subtitle, babyName])}</AppText>
-    </View>
+    <ScreenHeader
+      title={title}
+      titleAction={{ label: 'choose a date', isExpanded: isMonthOpen, onPress: onToggleMonth }}
+      subtitle={joinDetails([subtitle, babyName])}
+      actions={
+        <>
+          <IconButton icon="chevron-back" label="Previous day" onPress={() => stepDay(-1)} />
+          <IconButton icon="chevron-forward" label="Next day" onPress={() => stepDay(1)} />
+        </>
+      }
+    />
   );
 }

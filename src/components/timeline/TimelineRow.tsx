@@ -53,7 +53,7 @@ export const TimelineRow = memo(function TimelineRow({
             <AppText variant="hint" numberOfLines={MAX_LINE_COUNT} className="flex-1">
               {firstLine}
             </AppText>
-            <AppText variant="hint" numberOfLines={2} className="max-w-[40%] text-right">
+            <AppText variant="hint" numberOfLines={1} className="max-w-[40%]">
               by {getAuthorName(event.createdBy)}
             </AppText>
           </View>

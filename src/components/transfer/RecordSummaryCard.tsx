@@ -44,7 +44,9 @@ export function RecordSummaryCard({
           <View key={kind} accessible className="w-1/2 flex-row items-center gap-2 pr-1">
             <EventBadge kind={kind} size={36} />
             <View className="flex-1">
-              <AppText variant="hint">{EVENT_KIND_LABELS[kind]}</AppText>
+              <AppText variant="hint" maxFontSizeMultiplier={1.3}>
+                {EVENT_KIND_LABELS[kind]}
+              </AppText>
               <AppText variant="label">{count}</AppText>
             </View>
           </View>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Tone } from '../../constants/tokens';
-import { AppText } from '../../ui/AppText';
-import { Icon, type IconName } from '../../ui/Icon';
+import type { Tone } from '../constants/tokens';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
 
 interface FootnoteProps {
   icon: IconName;
@@ -20,8 +20,4 @@ export function Footnote({ icon, tone = 'muted', children }: FootnoteProps): Rea
       </AppText>
     </View>
   );
-}
-
-export function SupervisionFootnote(): ReactElement {
-  return <Footnote icon="people-outline">It does not replace an adult’s supervision.</Footnote>;
 }

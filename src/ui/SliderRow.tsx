@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '../../ui/AppText';
-import { Slider } from '../../ui/Slider';
+import { AppText } from './AppText';
+import { Slider } from './Slider';
 
 /** A slider under its visible label and value. */
 export function SliderRow(sliderProps: ComponentProps<typeof Slider>): ReactElement {
