@@ -14,8 +14,6 @@ interface TimePick {
   now: number;
 }
 
-export { floorToMinute };
-
 function toWallClockMinute(instant: number): number {
   return Math.floor(instant / MINUTE_MS) - new Date(instant).getTimezoneOffset();
 }
