@@ -13,6 +13,7 @@ export const COLORS = {
   ink: '#DDE3F5',
   muted: '#A7B1D4',
   gold: '#C9A566',
+  bronze: '#5E4720',
   accent: '#E3BC7A',
   danger: '#F2A3A3',
   feed: '#E3BC7A',

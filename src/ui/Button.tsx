@@ -29,7 +29,7 @@ const getButtonClasses = tv({
   variants: {
     variant: {
       filled: 'border-gold bg-gold',
-      subdued: 'border-gold bg-gold/30',
+      subdued: 'border-gold bg-bronze',
       tinted: 'border-accent/40 bg-accent/10',
       outlined: 'border-outline',
       danger: 'border-danger/50',

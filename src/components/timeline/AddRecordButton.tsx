@@ -12,15 +12,16 @@ import { EventButton } from '../home/EventButton';
 
 interface AddRecordButtonProps {
   day: DayKey;
-  /** A round button over the corner of the list, in place of a labelled one. */
-  isFloating?: boolean;
+  /** A round button for a header, in place of a labelled one. */
+  isIconOnly?: boolean;
 }
 
-export function AddRecordButton({ day, isFloating = false }: AddRecordButtonProps): ReactElement {
+export function AddRecordButton({ day, isIconOnly = false }: AddRecordButtonProps): ReactElement {
   const navigation = useNavigation();
   const { formatDay } = useDateFormatter();
   const today = useToday();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const title = `Add to ${day === today ? 'today' : formatDay(day, 'short')}`;
 
   function openEditor(kind: EventKind): void {
     setIsSheetOpen(false);
@@ -35,16 +36,12 @@ export function AddRecordButton({ day, isFloating = false }: AddRecordButtonProp
 
   return (
     <>
-      {isFloating ? (
-        <IconButton variant="filled" icon="add" className="absolute bottom-3 right-4" {...action} />
+      {isIconOnly ? (
+        <IconButton variant="filled" icon="add" label={title} onPress={action.onPress} />
       ) : (
         <Button variant="filled" icon="add" className="min-w-[200px] self-center" {...action} />
       )}
-      <Sheet
-        isOpen={isSheetOpen}
-        title={`Add to ${day === today ? 'today' : formatDay(day, 'short')}`}
-        onClose={() => setIsSheetOpen(false)}
-      >
+      <Sheet isOpen={isSheetOpen} title={title} onClose={() => setIsSheetOpen(false)}>
         <View className="-m-1 flex-row flex-wrap">
           {EVENT_KINDS.map((kind) => (
             <View key={kind} className="w-[33.33%] p-1">

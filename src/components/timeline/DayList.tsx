@@ -22,7 +22,6 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { AppointmentCard } from '../home/AppointmentCard';
-import { AddRecordButton } from './AddRecordButton';
 import type { DaySelection } from './daySelection';
 import { DaySummaryCard } from './DaySummaryCard';
 import { EmptyDay } from './EmptyDay';
@@ -75,46 +74,39 @@ const DayListContent = memo(function DayListContent({
   }, [day, isMonthOpen]);
 
   return (
-    <>
-      <FlatList
-        ref={listRef}
-        data={isDayChanging ? visibleEntries.slice(0, FIRST_SCREEN_ROW_COUNT) : visibleEntries}
-        keyExtractor={(_, index) => String(index)}
-        renderItem={({ item, index }) => (
-          <TimelineRow
-            entry={item}
-            isFirst={index === 0}
-            isLast={index === visibleEntries.length - 1}
-          />
-        )}
-        initialNumToRender={FIRST_SCREEN_ROW_COUNT}
-        maxToRenderPerBatch={4}
-        windowSize={3}
-        showsVerticalScrollIndicator={false}
-        contentContainerClassName={hasEntries ? 'pb-[72px]' : 'pb-0'}
-        ListHeaderComponent={
-          <View className="gap-3 pb-3">
-            {isMonthOpen ? (
-              <MonthCalendar key={day} {...selection} />
-            ) : (
-              <WeekStrip {...selection} />
-            )}
-            {isMonthOpen && <AppointmentCard />}
-            {hasEntries && status !== 'complete' && <Notice {...PARTIAL_DAY_NOTICES[status]} />}
-            {hasEntries && day <= selection.today && <DaySummaryCard totals={totals} />}
-            {hasEntries && <FilterBar entries={entries} filter={filter} onChange={setFilter} />}
-          </View>
-        }
-        ListEmptyComponent={
-          hasEntries ? (
-            <NoMatchCard onShowAll={() => setFilter(DEFAULT_FILTER)} />
-          ) : (
-            <EmptyDay day={day} status={status} />
-          )
-        }
-      />
-      {hasEntries && <AddRecordButton isFloating day={day} />}
-    </>
+    <FlatList
+      ref={listRef}
+      data={isDayChanging ? visibleEntries.slice(0, FIRST_SCREEN_ROW_COUNT) : visibleEntries}
+      keyExtractor={(_, index) => String(index)}
+      renderItem={({ item, index }) => (
+        <TimelineRow
+          entry={item}
+          isFirst={index === 0}
+          isLast={index === visibleEntries.length - 1}
+        />
+      )}
+      initialNumToRender={FIRST_SCREEN_ROW_COUNT}
+      maxToRenderPerBatch={4}
+      windowSize={3}
+      showsVerticalScrollIndicator={false}
+      contentContainerClassName="pb-3"
+      ListHeaderComponent={
+        <View className="gap-3 pb-3">
+          {isMonthOpen ? <MonthCalendar key={day} {...selection} /> : <WeekStrip {...selection} />}
+          {isMonthOpen && <AppointmentCard />}
+          {hasEntries && status !== 'complete' && <Notice {...PARTIAL_DAY_NOTICES[status]} />}
+          {hasEntries && day <= selection.today && <DaySummaryCard totals={totals} />}
+          {hasEntries && <FilterBar entries={entries} filter={filter} onChange={setFilter} />}
+        </View>
+      }
+      ListEmptyComponent={
+        hasEntries ? (
+          <NoMatchCard onShowAll={() => setFilter(DEFAULT_FILTER)} />
+        ) : (
+          <EmptyDay day={day} status={status} />
+        )
+      }
+    />
   );
 });
 

@@ -7,6 +7,8 @@ import { joinDetails } from '../../domain/totals/displayFormat';
 import { announceMessage } from '../../ui/announce';
 import { IconButton } from '../../ui/Button';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { useIsNarrowWindow } from '../../ui/windowSize';
+import { AddRecordButton } from './AddRecordButton';
 import type { DaySelection } from './daySelection';
 import { useDistinguishingName } from './useDistinguishingName';
 
@@ -24,6 +26,8 @@ export function TimelineHeader({
 }: TimelineHeaderProps): ReactElement {
   const formatter = useDateFormatter();
   const babyName = useDistinguishingName();
+  // In a narrow window they would truncate the title, and the week strip does the same job.
+  const hasDayButtons = !useIsNarrowWindow();
   const { title, subtitle } = describeSelectedDay(selectedDay, today, formatter);
 
   function stepDay(dayCount: number): void {
@@ -39,8 +43,13 @@ export function TimelineHeader({
       subtitle={joinDetails([subtitle, babyName])}
       actions={
         <>
-          <IconButton icon="chevron-back" label="Previous day" onPress={() => stepDay(-1)} />
-          <IconButton icon="chevron-forward" label="Next day" onPress={() => stepDay(1)} />
+          {hasDayButtons && (
+            <>
+              <IconButton icon="chevron-back" label="Previous day" onPress={() => stepDay(-1)} />
+              <IconButton icon="chevron-forward" label="Next day" onPress={() => stepDay(1)} />
+            </>
+          )}
+          <AddRecordButton isIconOnly day={selectedDay} />
         </>
       }
     />
