@@ -1,5 +1,3 @@
-import '../../global.css';
-
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { Nunito_400Regular } from '@expo-google-fonts/nunito/400Regular';
 import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';

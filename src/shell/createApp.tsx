@@ -1,3 +1,5 @@
+import '../../global.css';
+
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ComponentType, ReactElement } from 'react';
 import { useStore } from 'zustand';

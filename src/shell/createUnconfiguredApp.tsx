@@ -1,3 +1,5 @@
+import '../../global.css';
+
 import type { ComponentType, ReactElement } from 'react';
 
 import { AppFrame } from './AppFrame';
