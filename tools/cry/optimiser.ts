@@ -10,15 +10,16 @@ const EPSILON = 1e-6;
 /** Updates the weights from the sum of `shardGradients`. */
 export type Optimiser = (shardGradients: readonly NetworkWeights[], learningRate: number) => void;
 
-/** He initialisation, with zero biases. */
+/** He initialisation, with zero biases, in memory that worker threads share. */
 export function createInitialWeights(seed: number): NetworkWeights {
   const sampler = createSampler(seed);
   return createZeroWeights().map((layer, layerIndex) => {
     const { outputChannels } = LAYERS[layerIndex];
     const limit = Math.sqrt((6 * outputChannels) / layer.length);
-    return layer.map((_, index) =>
-      index < outputChannels ? 0 : sampler.drawUniform(-limit, limit),
-    );
+    for (let index = outputChannels; index < layer.length; index++) {
+      layer[index] = sampler.drawUniform(-limit, limit);
+    }
+    return layer;
   });
 }
 

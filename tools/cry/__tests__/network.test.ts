@@ -80,3 +80,9 @@ test('weights survive encoding to within 1% of the largest', () => {
 
   expect([...decoded]).toEqual(weights.map((weight) => expect.closeTo(weight, 2)));
 });
+
+test('the initial weights are in shared memory, so workers see each update', () => {
+  expect(WEIGHTS.map((layer) => String(layer.buffer))).toEqual(
+    LAYERS.map(() => '[object SharedArrayBuffer]'),
+  );
+});
