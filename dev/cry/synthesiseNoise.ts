@@ -1,3 +1,4 @@
+import { convertDbToGain } from '../../src/domain/math/decibels';
 import { createRandom } from '../../src/domain/math/random';
 
 export interface NoiseOptions {
@@ -9,7 +10,7 @@ export interface NoiseOptions {
 /** Returns white noise with an RMS level of `levelDb` dBFS. */
 export function synthesiseNoise({ durationSec, sampleRate, levelDb }: NoiseOptions): Float32Array {
   const random = createRandom(1);
-  const peak = Math.sqrt(3) * 10 ** (levelDb / 20);
+  const peak = Math.sqrt(3) * convertDbToGain(levelDb);
   return new Float32Array(Math.round(durationSec * sampleRate)).map(
     () => peak * (2 * random() - 1),
   );

@@ -15,7 +15,7 @@ const WINDOW_FEATURE_COUNT = WINDOW_FRAME_COUNT * FRAME_FEATURE_COUNT;
 const AUDIBLE_RANGE_DB = 10;
 const MINIMUM_AUDIBLE_FRAME_COUNT = 7;
 
-/** Returns the features of one random hearing of a clip. Equal arguments give equal features. */
+/** Returns the features of a randomly augmented clip. Equal arguments give equal features. */
 export type ExampleRenderer = (clipIndex: number, seed: number) => Float32Array;
 
 export function createExampleRenderer(clips: readonly Clip[]): ExampleRenderer {

@@ -7,6 +7,7 @@ import {
   FRAME_SAMPLE_COUNT,
   measureLevelDb,
 } from '../../src/domain/cry/frames';
+import { convertDbToGain } from '../../src/domain/math/decibels';
 import type { ManifestRow } from './manifest';
 import { createSharedArray } from './sharedArrays';
 
@@ -55,7 +56,7 @@ export function measureActiveLevelDb(samples: Float32Array): number {
   const levelsDb = splitFrames(samples).map(measureLevelDb);
   const floorDb = Math.max(...levelsDb) - 20;
   const activeLevelsDb = levelsDb.filter((levelDb) => levelDb >= floorDb);
-  return measureLevelDb(Float32Array.from(activeLevelsDb, (levelDb) => 10 ** (levelDb / 20)));
+  return measureLevelDb(Float32Array.from(activeLevelsDb, convertDbToGain));
 }
 
 function decodeBatch(paths: readonly string[], outputDirectory: string): Float32Array[] {

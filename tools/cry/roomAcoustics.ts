@@ -1,5 +1,6 @@
 import { ANALYSIS_SAMPLE_RATE, measureLevelDb } from '../../src/domain/cry/frames';
 import { BAND_COUNT, getBandCentreHz } from '../../src/domain/cry/melSpectra';
+import { convertDbToGain } from '../../src/domain/math/decibels';
 import type { Sampler } from './sampling';
 
 const COMB_FILTER_COUNT = 6;
@@ -24,8 +25,9 @@ export function addRoomEcho(samples: Float32Array, sampler: Sampler): void {
       echo[index] += state[index];
     }
   }
-  const gain =
-    10 ** ((measureLevelDb(samples) - measureLevelDb(echo) + sampler.drawUniform(-15, 6)) / 20);
+  const gain = convertDbToGain(
+    measureLevelDb(samples) - measureLevelDb(echo) + sampler.drawUniform(-15, 6),
+  );
   const diffusionDelay = 30 + sampler.drawIndex(60);
   for (let index = diffusionDelay; index < samples.length; index++) {
     state[index] = echo[index] + ALL_PASS_GAIN * state[index - diffusionDelay];

@@ -8,7 +8,7 @@ import { createRecogniser } from '../../src/domain/cry/recogniser';
 import { LOUDNESS_MARGIN_DB, RECOGNISER_LOUD_FRAME_COUNT } from '../../src/domain/cry/sensitivity';
 import { createRandom } from '../../src/domain/math/random';
 import { getMean } from '../../src/domain/math/statistics';
-import { convertDbToGain } from '../sounds/dsp/loop';
+import { convertDbToGain } from '../../src/domain/math/decibels';
 import { renderPinkNoise } from '../sounds/dsp/noise';
 import { measureActiveLevelDb, splitFrames, type Clip } from './clips';
 

@@ -23,7 +23,7 @@ const ASSUMED_BASELINE_DB = -60;
 /** The baseline may be the crying itself until this many frames in a row have held none. */
 const WARM_UP_FRAME_COUNT = 10 * FRAMES_PER_SECOND;
 
-/** 'notCrying' means that the recogniser was asked and declined. */
+/** 'notCrying' means that the recogniser classified a loud window as not crying. */
 export type FrameVerdict = 'quiet' | 'loud' | 'notCrying' | 'crying';
 
 export interface FrameAnalysis {
@@ -44,9 +44,9 @@ export interface CryDetectorOptions {
 export interface CryDetector {
   /** Takes mono samples in [-1, 1] and returns one analysis for each 100 ms frame completed. */
   processSamples(samples: Float32Array, sampleRate: number): FrameAnalysis[];
-  /** Forgets the 3 s window and any partial frame, and keeps the baseline. */
+  /** Clears the 3 s window and any partial frame, and keeps the baseline. */
   resetWindow(): void;
-  /** While frozen, frames are judged but do not enter the baseline. */
+  /** While frozen, frames are classified but do not enter the baseline. */
   setBaselineFrozen(isFrozen: boolean): void;
 }
 
@@ -60,14 +60,14 @@ export function createCryDetector({ sensitivity, useRecogniser }: CryDetectorOpt
   let warmUpFramesLeft = WARM_UP_FRAME_COUNT;
   let isBaselineFrozen = false;
 
-  function judgeWindow(): FrameVerdict | null {
+  function classifyWindow(): FrameVerdict | null {
     const loudCount = recentFrames.filter((frame) => frame.isLoud).length;
     if (!recogniser) return loudCount >= RULE_LOUD_FRAME_COUNT ? 'crying' : null;
-    const isLoudEnough = loudCount >= RECOGNISER_LOUD_FRAME_COUNT;
-    if (!isLoudEnough && !isAudibleDuringWarmUp()) return null;
+    const meetsLoudFrameCount = loudCount >= RECOGNISER_LOUD_FRAME_COUNT;
+    if (!meetsLoudFrameCount && !isAudibleDuringWarmUp()) return null;
     const score = recogniser.scoreWindow();
     if (score.sustained >= minimumScore) return 'crying';
-    return isLoudEnough && score.latest < minimumScore ? 'notCrying' : null;
+    return meetsLoudFrameCount && score.latest < minimumScore ? 'notCrying' : null;
   }
 
   function isAudibleDuringWarmUp(): boolean {
@@ -88,7 +88,7 @@ export function createCryDetector({ sensitivity, useRecogniser }: CryDetectorOpt
 
     recentFrames = [...recentFrames.slice(1 - WINDOW_FRAME_COUNT), { levelDb, isLoud }];
     recogniser?.addFrame(isDigitalSilence ? frame.fill(0) : frame);
-    const verdict = judgeWindow() ?? (isLoud ? 'loud' : 'quiet');
+    const verdict = classifyWindow() ?? (isLoud ? 'loud' : 'quiet');
     if (warmUpFramesLeft > 0 && isBaselineFrame) {
       warmUpFramesLeft = verdict === 'crying' ? WARM_UP_FRAME_COUNT : warmUpFramesLeft - 1;
     }

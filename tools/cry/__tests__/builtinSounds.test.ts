@@ -1,9 +1,10 @@
 import { synthesiseCry } from '../../../dev/cry/synthesiseCry';
 import { synthesiseNoise } from '../../../dev/cry/synthesiseNoise';
 import { joinSamples, measureLevelDb } from '../../../src/domain/cry/frames';
+import { convertDbToGain } from '../../../src/domain/math/decibels';
 import { BUILTIN_SOUNDS } from '../../../src/domain/sounds/builtinSounds';
 import { readWav } from '../../audio/wav';
-import { convertDbToGain, SAMPLE_RATE as sampleRate } from '../../sounds/dsp/loop';
+import { SAMPLE_RATE as sampleRate } from '../../sounds/dsp/loop';
 import { getSoundPath } from '../../sounds/soundPath';
 import { findTriggers } from '../findTriggers';
 

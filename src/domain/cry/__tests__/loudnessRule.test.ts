@@ -75,7 +75,7 @@ describe('the verdict', () => {
 });
 
 describe('resetWindow', () => {
-  test('forgets the loud frames so far', () => {
+  test('clears the loud frames so far', () => {
     const detector = createSettledDetector();
     feedFrames(detector, 20, LOUD_DB);
     detector.resetWindow();
@@ -83,7 +83,7 @@ describe('resetWindow', () => {
     expect(feedFrames(detector, 20, LOUD_DB)?.verdict).toBe('loud');
   });
 
-  test('forgets a partial frame', () => {
+  test('clears a partial frame', () => {
     const detector = createSettledDetector();
     feedFrames(detector, 0.5, LOUD_DB);
     detector.resetWindow();

@@ -58,13 +58,13 @@ describe('in a quiet room', () => {
     expect(listVerdicts(createSettledDetector('low'), faintCry)).not.toContain('crying');
   });
 
-  test('loud noise is declined from its eighth frame on', () => {
+  test('loud noise is notCrying from its eighth frame on', () => {
     const expected = [...Array(7).fill('loud'), ...Array(23).fill('notCrying')];
 
     expect(listVerdicts(createSettledDetector(), LOUD_NOISE)).toEqual(expected);
   });
 
-  test('a cry is confirmed over three frames, and is not declined meanwhile', () => {
+  test('a cry is confirmed over three frames, and is never notCrying meanwhile', () => {
     const verdictsOnceAsked = listVerdicts(createSettledDetector(), CRY).slice(7);
     const verdictsBeforeTrigger = verdictsOnceAsked.slice(0, verdictsOnceAsked.indexOf('crying'));
 
