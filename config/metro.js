@@ -1,3 +1,4 @@
+const { readFileSync } = require('node:fs');
 const { join } = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
@@ -22,6 +23,11 @@ function createMetroConfig(projectDirectory) {
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
   });
+  if (projectDirectory === ROOT_DIRECTORY) {
+    config.transformerPath = require.resolve('./releaseTransformer');
+    // Metro's cache key covers only NativeWind's transformer, which wraps this one.
+    config.cacheVersion = readFileSync(config.transformerPath, 'utf8');
+  }
   return withNativeWind(config, {
     input: join(ROOT_DIRECTORY, 'global.css'),
     configPath: join(ROOT_DIRECTORY, 'tailwind.config.ts'),
