@@ -8,6 +8,7 @@ import {
 
 import type { TestLogin } from '../../../dev/seed/testLogins';
 import { signIn } from './actions';
+import { endAbandonedListenSessions } from './listenSessions';
 
 interface DeviceOptions extends BrowserContextOptions {
   login?: TestLogin;
@@ -22,11 +23,13 @@ export type OpenDevice = (options?: DeviceOptions) => Promise<Page>;
 export const test = baseTest.extend<{ openDevice: OpenDevice }>({
   async openDevice({ browser }, provide) {
     const contexts: BrowserContext[] = [];
+    const sessionCleanups: (() => Promise<unknown>)[] = [];
     const uncaughtErrors: string[] = [];
 
     await provide(async ({ login, time, beforeLoad, ...contextOptions } = {}) => {
       const context = await browser.newContext(contextOptions);
       contexts.push(context);
+      sessionCleanups.push(endAbandonedListenSessions(context));
       // Against the dev server, saving a file must not reload the page under test.
       await context.routeWebSocket(/\/(hot|message)\b/, () => undefined);
       const page = await context.newPage();
@@ -39,6 +42,7 @@ export const test = baseTest.extend<{ openDevice: OpenDevice }>({
     });
 
     await Promise.all(contexts.map((context) => context.close()));
+    await Promise.all(sessionCleanups.map((waitForCleanup) => waitForCleanup()));
     expect(uncaughtErrors).toEqual([]);
   },
 });
