@@ -106,7 +106,10 @@ test("the twin not on screen is named, and tapping the notification logs that tw
   await expect(getDueReminders(page)).toContainText('Medicine for Mina');
   await expect(getBanner(page)).toBeHidden();
   await expect.poll(() => listNotifications(page)).toMatchObject([{ title: 'Medicine for Mina' }]);
+  await getButton(page, 'Memo').click();
   await tapLastNotification(page);
+  await getButton(page.getByRole('alertdialog', { name: 'Switch to Mina?' }), 'Switch').click();
+  await expect(page.getByRole('heading', { name: 'Medication' })).toBeVisible();
   await getButton(page, 'Save').click();
 
   await expect(getButton(page, 'Mina, switch baby')).toBeVisible();

@@ -3,6 +3,16 @@ import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 
 import { useAccount } from '../../context/account';
 import type { NotificationTarget } from '../../ports/notifier';
+import { requestConfirmation } from '../../ui/dialog';
+
+function confirmSwitch(babyName: string): Promise<boolean> {
+  return requestConfirmation({
+    title: `Switch to ${babyName}?`,
+    message: 'The record that you have open will close without being saved.',
+    confirmLabel: 'Switch',
+    cancelLabel: 'Keep editing',
+  });
+}
 
 /** Returns a function that selects a target's baby and opens its screen. */
 export function useOpenNotificationTarget(): (target: NotificationTarget) => void {
@@ -27,14 +37,21 @@ export function useOpenNotificationTarget(): (target: NotificationTarget) => voi
   }, [openedTarget]);
 
   return useCallback(
-    (target) => {
+    async (target) => {
       if (target.screen === 'editor') {
-        if (!babies.store.getState().babies.some(({ baby }) => baby.id === target.babyId)) return;
-        babies.selectBaby(target.babyId);
+        const { babies: openBabies, activeBabyId } = babies.store.getState();
+        const targetBaby = openBabies.find(({ baby }) => baby.id === target.babyId)?.baby;
+        if (!targetBaby) return;
+        const isEditorOpen = navigation
+          .getState()
+          ?.routes.some(({ name }) => name === 'EventEditor');
+        const closesEditor = isEditorOpen && targetBaby.id !== activeBabyId;
+        if (closesEditor && !(await confirmSwitch(targetBaby.name))) return;
+        babies.selectBaby(targetBaby.id);
         reminders.hideBanner();
       }
       setOpenedTarget({ ...target });
     },
-    [babies, reminders],
+    [babies, reminders, navigation],
   );
 }
