@@ -23,6 +23,8 @@ function createMetroConfig(projectDirectory) {
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
   });
+  // Browsers compile a parenthesised module factory while they parse, off the main thread.
+  config.transformer.minifierConfig.output.wrap_func_args = true;
   if (projectDirectory === ROOT_DIRECTORY) {
     config.transformerPath = require.resolve('./releaseTransformer');
     // Metro's cache key covers only NativeWind's transformer, which wraps this one.

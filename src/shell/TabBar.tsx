@@ -10,6 +10,7 @@ import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import type { TabParamList } from './routes';
+import { usePreloadedTabs } from './usePreloadedTabs';
 
 type TabName = keyof TabParamList;
 
@@ -23,6 +24,7 @@ const TAB_ICONS: Record<TabName, IconName> = {
 
 /** The tabs, under a slim bar for each activity that is running on another tab. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  usePreloadedTabs(navigation);
   const tabNames = state.routeNames as TabName[];
   const activeTab = tabNames[state.index];
   const isDimmed = useIsMonitorRunning() && activeTab === 'Monitor';

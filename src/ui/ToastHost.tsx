@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
@@ -11,7 +11,9 @@ import { Touchable } from './Touchable';
 /** Draws the current toast just above its own position in the layout. */
 export function ToastHost(): ReactElement | null {
   const toast = useVisibleToast();
-  if (!toast) return null;
+  // Deferred, so the screen shows the result of a save before the toast's animation loads.
+  const isReady = useDeferredValue(toast !== null, false);
+  if (!toast || !isReady) return null;
   const { message, isError, action } = toast;
 
   return (

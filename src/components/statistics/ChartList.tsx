@@ -52,7 +52,7 @@ const ChartListContent = memo(function ChartListContent({
       keyExtractor={(cardId) => cardId}
       renderItem={({ item }) => <View className="pb-3">{renderCard(item, statistics)}</View>}
       initialNumToRender={2}
-      maxToRenderPerBatch={1}
+      maxToRenderPerBatch={2}
       windowSize={3}
       showsVerticalScrollIndicator={false}
       ListHeaderComponent={
