@@ -33,7 +33,10 @@ module.exports = defineConfig([
   {
     linterOptions: { noInlineConfig: true },
     settings: { 'import/ignore': ['node_modules'] },
-    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-mutable-exports': 'error',
+    },
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {

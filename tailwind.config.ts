@@ -1,5 +1,7 @@
 import { join } from 'node:path';
 
+// @ts-expect-error The preset ships with an empty type declaration.
+import nativewindPreset from 'nativewind/preset';
 import type { Config } from 'tailwindcss';
 
 import { COLORS, FONT_FAMILIES, LAYOUT, TEXT_SIZES } from './src/constants/tokens';
@@ -8,7 +10,7 @@ const config: Config = {
   // Absolute, because the dev project uses this file from another directory.
   content: [join(__dirname, 'src/**/*.{ts,tsx}')],
   darkMode: 'class',
-  presets: [require('nativewind/preset')],
+  presets: [nativewindPreset],
   theme: {
     colors: { transparent: 'transparent', ...COLORS },
     fontFamily: {

@@ -3,6 +3,16 @@ const { unstable_transformerPath } = require('expo/metro-config');
 const expoTransformer = require(unstable_transformerPath);
 
 /**
+ * Modules with no import cycle, no mutable export and nothing that tree shaking can remove. Without
+ * live bindings, each of their many exports is a plain property instead of a getter function.
+ */
+const CONSTANT_EXPORT_MODULES = [
+  /^src\/(domain|services)\//,
+  /^node_modules\/(valibot|lucide-react-native|@firebase\/util)\//,
+  /^node_modules\/@firebase\/firestore\/dist\/common-/,
+];
+
+/**
  * Modules that tree shaking must not process. Never list the target of an `export *` without the
  * module that re-exports it: Expo would find no exports in the target and remove it.
  */
@@ -15,13 +25,18 @@ const TREE_SHAKING_EXCLUSIONS = [
   // Tree shaking would make their imports eager, and so load every screen and animation at launch.
   /src\/shell\/(navigators|TabNavigator)\.tsx$/,
   /react-native-(reanimated|svg)\//,
+  // Tree shaking would restore their live bindings.
+  ...CONSTANT_EXPORT_MODULES,
 ];
+
+function matchesAny(filename, patterns) {
+  return patterns.some((pattern) => pattern.test(filename.replaceAll('\\', '/')));
+}
 
 function shouldTreeShake(filename, platform) {
   // Tree shaking takes minutes for each platform, and only the phone bundles are shipped.
   if (platform === 'web') return false;
-  const posixPath = filename.replaceAll('\\', '/');
-  return !TREE_SHAKING_EXCLUSIONS.some((pattern) => pattern.test(posixPath));
+  return !matchesAny(filename, TREE_SHAKING_EXCLUSIONS);
 }
 
 function getReleaseOptions(filename, options) {
@@ -31,6 +46,7 @@ function getReleaseOptions(filename, options) {
     customTransformOptions: {
       ...options.customTransformOptions,
       optimize: shouldTreeShake(filename, options.platform),
+      liveBindings: String(!matchesAny(filename, CONSTANT_EXPORT_MODULES)),
       // Here `bytecode` only disables the minifier, although minified code compiles smaller.
       bytecode: undefined,
     },

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 
 import {
   assertNoDevelopmentSources,
+  assertPhoneFirebasePackages,
   assertPhoneStylesheets,
   STYLESHEET_MARKER,
 } from '../../tools/runtime/releaseCheck';
@@ -32,7 +33,7 @@ test('source maps without the release entry fail the release', () => {
   expect(() => checkSources([])).toThrow('index.ts');
 });
 
-describe('the stylesheet check', () => {
+describe('the check of the phone bundles', () => {
   function writeBundleFile(platform: string, fileName: string, content: string) {
     const bundleDirectory = join(outputDirectory, '_expo/static/js', platform);
     mkdirSync(bundleDirectory, { recursive: true });
@@ -52,6 +53,14 @@ describe('the stylesheet check', () => {
   test.each(['ios', 'android'])('fails when the %s bundle lacks the stylesheet', (platform) => {
     writeBundleFile(platform, 'index.hbc', 'injectData({})');
     expect(() => assertPhoneStylesheets(outputDirectory)).toThrow(`The ${platform} bundle lacks`);
+  });
+
+  test('fails when a bundle lacks Firestore', () => {
+    const sources = ['auth', 'functions'].map((name) => `/node_modules/@firebase/${name}/index.js`);
+    writeBundleFile('ios', 'index.hbc.map', JSON.stringify({ sources }));
+    expect(() => assertPhoneFirebasePackages(outputDirectory)).toThrow(
+      'The ios bundle lacks @firebase/firestore',
+    );
   });
 
   test('fails when only the source map contains the stylesheet', () => {

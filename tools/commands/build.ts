@@ -2,7 +2,11 @@ import { join } from 'node:path';
 
 import { ROOT_DIRECTORY } from '../runtime/paths';
 import { runCommand } from '../runtime/processes';
-import { assertNoDevelopmentSources, assertPhoneStylesheets } from '../runtime/releaseCheck';
+import {
+  assertNoDevelopmentSources,
+  assertPhoneFirebasePackages,
+  assertPhoneStylesheets,
+} from '../runtime/releaseCheck';
 import { exportApp } from '../runtime/webApp';
 
 runCommand(async () => {
@@ -14,6 +18,7 @@ runCommand(async () => {
   ]);
   const outputDirectory = join(ROOT_DIRECTORY, 'dist');
   assertPhoneStylesheets(outputDirectory);
+  assertPhoneFirebasePackages(outputDirectory);
   assertNoDevelopmentSources(outputDirectory);
   console.log('dist/ contains nothing from dev/, test/ or tools/.');
 });

@@ -6,6 +6,7 @@ import { ROOT_DIRECTORY } from './paths';
 
 const DEVELOPMENT_SOURCE = /^(dev|test|tools)\//;
 const PHONE_PLATFORMS = ['ios', 'android'];
+const FIREBASE_PACKAGES = ['@firebase/auth', '@firebase/firestore', '@firebase/functions'];
 
 /** The compiled colour of the class `border-accent/40`. No source file contains this string. */
 export const STYLESHEET_MARKER = `${COLORS.accent.toLowerCase()}66`;
@@ -53,5 +54,17 @@ export function assertPhoneStylesheets(outputDirectory: string): void {
         `The ${platform} bundle lacks the compiled stylesheet: ${STYLESHEET_MARKER} (border-accent/40) is not in ${bundleDirectory}`,
       );
     }
+  }
+}
+
+/** These are reached only through `export *`, which a wrong tree shaking exclusion removes silently. */
+export function assertPhoneFirebasePackages(outputDirectory: string): void {
+  for (const platform of PHONE_PLATFORMS) {
+    const sources = listBundledSources(join(outputDirectory, '_expo/static/js', platform));
+    const missingPackages = FIREBASE_PACKAGES.filter(
+      (name) => !sources.some((source) => source.includes(`node_modules/${name}/`)),
+    );
+    if (missingPackages.length > 0)
+      throw new Error(`The ${platform} bundle lacks ${missingPackages.join(', ')}`);
   }
 }
