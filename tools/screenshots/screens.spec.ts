@@ -5,6 +5,9 @@ import { test } from '../../test/acceptance/support/fixtures';
 import { getMicrophoneLaunchOptions } from '../../test/acceptance/support/monitor';
 import { tourScreens } from '../../test/acceptance/support/screenTour';
 
+/** Lets lists and level meters fill. */
+const SETTLE_DELAY_MS = 2000;
+
 test.use({ launchOptions: getMicrophoneLaunchOptions() });
 
 test('write every screen to docs/screens/', async ({ openDevice }) => {
@@ -13,6 +16,9 @@ test('write every screen to docs/screens/', async ({ openDevice }) => {
   await tourScreens(openDevice, {
     owner,
     babyName: 'Mina',
-    inspectScreen: (page, screenName) => takeScreenshot(page, `docs/screens/${screenName}.png`),
+    async inspectScreen(page, screenName) {
+      await page.waitForTimeout(SETTLE_DELAY_MS);
+      await takeScreenshot(page, `docs/screens/${screenName}.png`);
+    },
   });
 });

@@ -120,8 +120,10 @@ export async function tourScreens(openDevice: OpenDevice, options: TourOptions) 
   await getButton(page, /^Birth date/).waitFor();
   await inspect('baby-setup');
 
+  await page.goto('about:blank');
   const baby = await createBaby([owner, await createAccount('Dad')], babyName);
   await baby.addDemoDays(30, time);
+  await page.goto('/');
   await visitLogScreens(page, inspect);
   await visitSettingsScreens(page, inspect, options);
   await visitNightScreens(page, inspect);
