@@ -6,7 +6,7 @@ const HIGHEST_HARMONIC_HZ = 6000;
 /** Harmonic gains follow the pitch and the mouth at this interval. */
 const CONTROL_PERIOD_SEC = 0.002;
 
-export interface CryOptions {
+interface CryOptions {
   durationSec: number;
   sampleRate: number;
   seed: number;

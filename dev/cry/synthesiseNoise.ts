@@ -1,7 +1,7 @@
 import { convertDbToGain } from '../../src/domain/math/decibels';
 import { createRandom } from '../../src/domain/math/random';
 
-export interface NoiseOptions {
+interface NoiseOptions {
   durationSec: number;
   sampleRate: number;
   levelDb: number;

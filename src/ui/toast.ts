@@ -4,7 +4,7 @@ import { create } from 'zustand';
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
 
-export interface Toast {
+interface Toast {
   message: string;
   isError?: boolean;
   action?: { label: string; onPress: () => void };

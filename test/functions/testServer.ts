@@ -21,12 +21,12 @@ import {
   buildUserDocument,
 } from '../support/buildDocuments';
 
-export interface TestFamily {
+interface TestFamily {
   babyId: string;
   ownerId: string;
 }
 
-export interface TestServer {
+interface TestServer {
   app: App;
   database: Database;
   /** Runs a callable in this process as `callerId`, or signed out when it is null. */

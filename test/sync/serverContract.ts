@@ -19,7 +19,7 @@ export interface ContractAccount {
   events: EventServer;
 }
 
-export interface ContractFamily {
+interface ContractFamily {
   babyId: string;
   owner: ContractAccount;
   member: ContractAccount;

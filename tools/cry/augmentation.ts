@@ -16,7 +16,7 @@ const AUDIBLE_RANGE_DB = 10;
 const MINIMUM_AUDIBLE_FRAME_COUNT = 7;
 
 /** Returns the features of a randomly augmented clip. Equal arguments give equal features. */
-export type ExampleRenderer = (clipIndex: number, seed: number) => Float32Array;
+type ExampleRenderer = (clipIndex: number, seed: number) => Float32Array;
 
 export function createExampleRenderer(clips: readonly Clip[]): ExampleRenderer {
   const analyse = createMelAnalyser();

@@ -20,7 +20,7 @@ const manifestRowSchema = v.object({
 });
 
 export type ManifestRow = v.InferOutput<typeof manifestRowSchema>;
-export type Split = 'train' | 'tuning' | 'test';
+type Split = 'train' | 'tuning' | 'test';
 
 /** Reads `manifest.csv` in `clipDirectory` and makes each row's `file` absolute. */
 export function readManifest(clipDirectory: string): ManifestRow[] {

@@ -8,7 +8,7 @@ const WEIGHT_DECAY = 0.08;
 const EPSILON = 1e-6;
 
 /** Updates the weights from the sum of `shardGradients`. */
-export type Optimiser = (shardGradients: readonly NetworkWeights[], learningRate: number) => void;
+type Optimiser = (shardGradients: readonly NetworkWeights[], learningRate: number) => void;
 
 /** He initialisation, with zero biases, in memory that worker threads share. */
 export function createInitialWeights(seed: number): NetworkWeights {

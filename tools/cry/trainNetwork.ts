@@ -21,7 +21,7 @@ const WARM_UP_STEP_COUNT = 100;
 const PROGRESS_STEP_COUNT = 250;
 const PEAK_LEARNING_RATE = 0.003;
 
-export interface TrainingOptions {
+interface TrainingOptions {
   clips: readonly Clip[];
   seed: number;
   workerCount: number;

@@ -4,7 +4,7 @@ const HISTORY_FRAME_COUNT = 60 * FRAMES_PER_SECOND;
 const PERCENTILE = 20;
 
 /** The room's ambient level: the 20th percentile of the last 60 s of frames added. */
-export interface Baseline {
+interface Baseline {
   addLevel(levelDb: number): void;
   /** Returns undefined until a level has been added. */
   getLevelDb(): number | undefined;

@@ -14,7 +14,7 @@ export interface LayerShape {
 }
 
 /** The non-zero inputs under the kernel. Most rectified inputs are zero and cost nothing. */
-export interface Patch {
+interface Patch {
   length: number;
   values: number[];
   inputIndices: number[];

@@ -9,7 +9,7 @@ const LOG_POWER_MEAN = -6;
 const LOG_POWER_DEVIATION = 3;
 
 /** Maps band powers of consecutive frames to the network's input. */
-export type FeatureScaler = (bandPowers: Float32Array) => Float32Array;
+type FeatureScaler = (bandPowers: Float32Array) => Float32Array;
 
 /**
  * Features are log powers relative to the recent peak, so they depend on neither the

@@ -2,7 +2,7 @@ import { createFft } from '../math/fft';
 import { ANALYSIS_SAMPLE_RATE, FRAME_SAMPLE_COUNT } from './frames';
 
 export const BAND_COUNT = 49;
-export const SPECTRA_PER_FRAME = 4;
+const SPECTRA_PER_FRAME = 4;
 export const FRAME_FEATURE_COUNT = SPECTRA_PER_FRAME * BAND_COUNT;
 
 const FFT_SIZE = 512;
@@ -19,7 +19,7 @@ interface MelFilter {
 }
 
 /** Maps whole frames of samples to band powers, laid out as [frame][spectrum][band]. */
-export type MelAnalyser = (samples: Float32Array) => Float32Array;
+type MelAnalyser = (samples: Float32Array) => Float32Array;
 
 export function getBandCentreHz(bandIndex: number): number {
   const melCornerHz = 700;

@@ -14,7 +14,7 @@ interface CryScore {
   sustained: number;
 }
 
-export interface Recogniser {
+interface Recogniser {
   /** Only queues the frame: a quiet room costs no analysis. */
   addFrame(frame: Float32Array): void;
   scoreWindow(): CryScore;

@@ -11,7 +11,7 @@ export const FEED_METHODS = ['recentFeeds', 'dailyPattern'] as const;
 
 export type FeedMethod = (typeof FEED_METHODS)[number];
 
-export interface FeedEstimate {
+interface FeedEstimate {
   expectedAt: number;
   /** From the start of the last feed to `expectedAt`. */
   gapMs: number;

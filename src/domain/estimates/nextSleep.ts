@@ -1,7 +1,7 @@
 import { estimateGapDuration, MAX_GAP_MS } from './dailyPattern';
 import type { RhythmHistory } from './rhythmHistory';
 
-export interface SleepEstimate {
+interface SleepEstimate {
   expectedAt: number;
   awakeSince: number;
 }

@@ -4,7 +4,7 @@ import type { CareEvent } from './careEvent';
 /** How far `updatedAt` may be ahead of server time. `firestore.rules` states the same value. */
 export const MAX_CLOCK_LEAD_MS = 5 * MINUTE_MS;
 
-export type EventVersion = Pick<CareEvent, 'updatedAt' | 'opId'>;
+type EventVersion = Pick<CareEvent, 'updatedAt' | 'opId'>;
 
 /** Last write wins by `updatedAt`; `opId` breaks ties so that every replica picks the same winner. */
 export function isNewerVersion(candidate: EventVersion, current: EventVersion): boolean {

@@ -1,6 +1,6 @@
 import { type CareEvent, isFeed } from '../events/careEvent';
 
-export interface LastCare {
+interface LastCare {
   feedStartAt: number | null;
   sleepEndAt: number | null;
   diaperAt: number | null;

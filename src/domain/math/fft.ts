@@ -1,5 +1,5 @@
 /** Replaces a complex signal by its discrete Fourier transform, in place and unscaled. */
-export type Fft = (real: Float64Array, imaginary: Float64Array) => void;
+type Fft = (real: Float64Array, imaginary: Float64Array) => void;
 
 /**
  * Returns a radix-2 transform for arrays of length `size`. For the inverse transform, swap the

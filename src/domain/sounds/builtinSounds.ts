@@ -1,4 +1,4 @@
-export type SoundCategory = 'steady' | 'lullaby';
+type SoundCategory = 'steady' | 'lullaby';
 
 interface SoundMetadata {
   /** The name of the file in assets/sounds, without its extension. */

@@ -4,7 +4,7 @@ import { type Checkpoint, type Digest, EMPTY_DIGEST, type EventChange } from './
  * The received changes among which a write can still appear late. Those of earlier launches are
  * known by their digest only.
  */
-export interface ChangeWindow {
+interface ChangeWindow {
   getVerifiedUntil(): number;
   getDigest(): Digest;
   addChanges(changes: readonly EventChange[]): void;

@@ -8,7 +8,7 @@ import { type AppServices, openAppServices } from './appServices';
 type StartupState =
   { status: 'opening' | 'failed' | 'superseded' } | { status: 'open'; services: AppServices };
 
-export interface Startup {
+interface Startup {
   store: ReadonlyStore<StartupState>;
   /** Never rejects: a failure becomes the `failed` state. */
   openServices: () => Promise<void>;

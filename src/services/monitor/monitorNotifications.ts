@@ -34,7 +34,7 @@ const LULLABY_FAILURE_TEXT = { title: 'Crying detected', body: 'The lullaby coul
 
 export type NotificationDependencies = Pick<AccountScope, 'notifier' | 'getLocale'>;
 
-export interface MonitorNotifications {
+interface MonitorNotifications {
   /** Cheap enough to call on every state change: only differences reach the notifier. */
   update(state: MonitorState): void;
   /** Removes all of the monitor's notifications, including those of an earlier process. */

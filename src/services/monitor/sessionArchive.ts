@@ -13,7 +13,7 @@ const CHECKPOINT_KEY = 'monitorCheckpoint';
 const CHECKPOINT_INTERVAL_MS = 15 * SECOND_MS;
 export const MAXIMUM_SESSION_COUNT = 60;
 
-export interface SessionArchive {
+interface SessionArchive {
   /** Ended sessions, newest first. */
   history: ReadonlyStore<MonitorSession[]>;
   /** The session that was running when the previous process ended. */

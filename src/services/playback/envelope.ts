@@ -16,7 +16,7 @@ interface EnvelopeOptions {
 }
 
 /** The gain of one playback over time: its fades and its deadline. */
-export interface Envelope {
+interface Envelope {
   /** Rises from silence. */
   fadeIn(durationMs: number): void;
   /** Resolves once silent. */

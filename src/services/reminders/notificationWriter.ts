@@ -3,7 +3,7 @@ import type { Reminder } from '../../domain/reminders/reminderPlan';
 import type { AppNotification, Notifier } from '../../ports/notifier';
 import type { PermissionStatus } from '../../ports/permission';
 
-export interface NotificationWriter {
+interface NotificationWriter {
   /** Sends the notifier only the changes since the previous call. Calls must not overlap. */
   applyDecision(decision: DeliveryDecision, permission: PermissionStatus): Promise<void>;
   /** Makes the next `applyDecision` schedule every reminder again. */

@@ -65,7 +65,7 @@ export function getLevelDb(blockPowers: readonly number[]): number {
 }
 
 /** Returns the level of the last quarter of a second of output. */
-export async function getOutputLevelDb(page: Page): Promise<number> {
+async function getOutputLevelDb(page: Page): Promise<number> {
   return getLevelDb(
     await page.evaluate(
       (count) => window.audioCapture.blockPowers.slice(-count),

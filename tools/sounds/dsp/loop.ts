@@ -20,8 +20,6 @@ interface Layer {
   levelDb: number;
 }
 
-export { convertDbToGain };
-
 export function createSilence(durationSec: number): Float32Array {
   return new Float32Array(Math.round(durationSec * SAMPLE_RATE));
 }
