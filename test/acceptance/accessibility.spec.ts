@@ -31,6 +31,8 @@ function listSmallControls(page: Page) {
     .evaluateAll(
       (controls: HTMLElement[], minimumSize) =>
         controls
+          // A virtualised list can unmount a control between its selection and its measurement.
+          .filter(({ isConnected }) => isConnected)
           .filter(
             ({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minimumSize,
           )
