@@ -26,6 +26,7 @@ function createMetroConfig(projectDirectory) {
   // Browsers compile a parenthesised module factory while they parse, off the main thread.
   config.transformer.minifierConfig.output.wrap_func_args = true;
   if (projectDirectory === ROOT_DIRECTORY) {
+    config.transformer.minifierConfig.compress.passes = 2;
     config.transformerPath = require.resolve('./releaseTransformer');
     // Metro's cache key covers only NativeWind's transformer, which wraps this one.
     config.cacheVersion = readFileSync(config.transformerPath, 'utf8');

@@ -8,8 +8,7 @@ const expoTransformer = require(unstable_transformerPath);
  */
 const CONSTANT_EXPORT_MODULES = [
   /^src\/(domain|services)\//,
-  /^node_modules\/(valibot|lucide-react-native|@firebase\/util)\//,
-  /^node_modules\/@firebase\/firestore\/dist\/common-/,
+  /^node_modules\/(valibot|lucide-react-native|re2js|@firebase\/util)\//,
 ];
 
 /**

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, useWindowDimensions } from 'react-native';
-import { tv } from 'tailwind-variants/lite';
 
 import { COLORS, type Tone } from '../constants/tokens';
 import { AppText } from './AppText';
@@ -24,24 +23,28 @@ const LABEL_TONES = {
 /** Use `filled` once per screen, for its main action. */
 export type ButtonVariant = keyof typeof LABEL_TONES;
 
-const getButtonClasses = tv({
-  base: 'flex-row items-center justify-center gap-2 border',
-  variants: {
-    variant: {
-      filled: 'border-gold bg-gold',
-      subdued: 'border-gold bg-bronze',
-      tinted: 'border-accent/40 bg-accent/10',
-      outlined: 'border-outline',
-      danger: 'border-danger/50',
-      link: 'border-transparent',
-    },
-    shape: {
-      regular: 'min-h-[54px] rounded-card px-4 py-2',
-      compact: 'min-h-touch rounded-card px-4 py-1',
-      round: 'h-touch w-touch rounded-full',
-    },
-  },
-});
+const VARIANT_CLASSES: Record<ButtonVariant, string> = {
+  filled: 'border-gold bg-gold',
+  subdued: 'border-gold bg-bronze',
+  tinted: 'border-accent/40 bg-accent/10',
+  outlined: 'border-outline',
+  danger: 'border-danger/50',
+  link: 'border-transparent',
+};
+
+const SHAPE_CLASSES = {
+  regular: 'min-h-[54px] rounded-card px-4 py-2',
+  compact: 'min-h-touch rounded-card px-4 py-1',
+  round: 'h-touch w-touch rounded-full',
+};
+
+function getButtonClasses(
+  variant: ButtonVariant,
+  shape: keyof typeof SHAPE_CLASSES,
+  className = '',
+): string {
+  return `flex-row items-center justify-center gap-2 border ${VARIANT_CLASSES[variant]} ${SHAPE_CLASSES[shape]} ${className}`;
+}
 
 interface BaseProps extends Omit<TouchableProps, 'children'> {
   label: string;
@@ -73,7 +76,7 @@ export function Button({
     <Touchable
       aria-busy={isBusy}
       onPress={isBusy ? undefined : onPress}
-      className={getButtonClasses({ variant, shape: isCompact ? 'compact' : 'regular', className })}
+      className={getButtonClasses(variant, isCompact ? 'compact' : 'regular', className)}
       {...touchableProps}
     >
       {isBusy && <ActivityIndicator color={COLORS[tone]} aria-hidden />}
@@ -102,7 +105,7 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
-      className={getButtonClasses({ variant, shape: 'round', className })}
+      className={getButtonClasses(variant, 'round', className)}
       {...touchableProps}
     >
       <Icon name={icon} size={22} tone={LABEL_TONES[variant]} />

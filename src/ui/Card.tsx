@@ -6,25 +6,29 @@ import {
   type ReactElement,
 } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { tv, type VariantProps } from 'tailwind-variants/lite';
 
 import { AppText } from './AppText';
 
-const getCardClasses = tv({
-  base: 'rounded-card border bg-card',
-  variants: {
-    padding: { regular: 'p-4', compact: 'p-3', horizontal: 'px-4', none: '' },
-    isHighlighted: { true: 'border-sleep/50', false: 'border-line' },
-  },
-});
+const PADDING_CLASSES = { regular: 'p-4', compact: 'p-3', horizontal: 'px-4', none: '' };
+
+interface CardProps extends ViewProps {
+  padding?: keyof typeof PADDING_CLASSES;
+  isHighlighted?: boolean;
+}
 
 export function Card({
   padding = 'regular',
   isHighlighted = false,
-  className,
+  className = '',
   ...viewProps
-}: ViewProps & VariantProps<typeof getCardClasses>): ReactElement {
-  return <View className={getCardClasses({ padding, isHighlighted, className })} {...viewProps} />;
+}: CardProps): ReactElement {
+  const borderClass = isHighlighted ? 'border-sleep/50' : 'border-line';
+  return (
+    <View
+      className={`rounded-card border bg-card ${PADDING_CLASSES[padding]} ${borderClass} ${className}`}
+      {...viewProps}
+    />
+  );
 }
 
 export function Divider(): ReactElement {

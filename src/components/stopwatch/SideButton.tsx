@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { tv } from 'tailwind-variants/lite';
 
 import { BREAST_SIDE_LABELS } from '../../domain/editor/choiceLabels';
 import type { NursingSide } from '../../domain/events/careEvent';
@@ -14,13 +13,10 @@ import { useStopwatchControls } from './useStopwatchControls';
 /** Larger text would not fit the disc. */
 const MAX_TEXT_SCALE = 1.3;
 
-const getSideClasses = tv({
-  base: 'items-center justify-center rounded-full',
-  variants: {
-    shape: { disc: 'h-28 w-28 border-2', pill: 'min-h-touch flex-1 flex-row gap-1.5 border' },
-    isRunning: { true: 'border-accent bg-accent/10', false: 'border-outline bg-transparent' },
-  },
-});
+const SHAPE_CLASSES = {
+  disc: 'h-28 w-28 border-2',
+  pill: 'min-h-touch flex-1 flex-row gap-1.5 border',
+};
 
 interface SideButtonProps {
   side: NursingSide;
@@ -33,11 +29,12 @@ interface SideButtonProps {
 export function SideButton({ side, shape, stopwatch, onRun }: SideButtonProps): ReactElement {
   const { pauseTiming } = useStopwatchControls();
   const isRunning = stopwatch?.state === 'running' && getCurrentSide(stopwatch) === side;
+  const colorClasses = isRunning ? 'border-accent bg-accent/10' : 'border-outline bg-transparent';
   return (
     <Touchable
       role="switch"
       aria-checked={isRunning}
-      className={getSideClasses({ shape, isRunning })}
+      className={`items-center justify-center rounded-full ${SHAPE_CLASSES[shape]} ${colorClasses}`}
       onPress={isRunning ? pauseTiming : () => onRun(side)}
     >
       <Icon
