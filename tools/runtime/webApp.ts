@@ -13,12 +13,7 @@ export const DEV_SERVER_PORT = 8081;
 
 /** Exports a minified build of the Expo project in `projectDirectory` to its `dist/`. */
 export function exportApp(projectDirectory: string, args: string[]): Promise<void> {
-  return runProcess('expo', ['export', '--source-maps', ...args], {
-    cwd: projectDirectory,
-    env: {
-      EXPO_UNSTABLE_HEADLESS: '1',
-    },
-  });
+  return runProcess('expo', ['export', '--source-maps', ...args], { cwd: projectDirectory });
 }
 
 /** Exports the dev entry for the web, serves it until this process exits, and returns its URL. */
